@@ -1,13 +1,21 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/support/seedPropertyTests.ts'],
+  // uuid is published as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+};
+
 module.exports = {
   projects: [
     {
+      ...nodeProject,
       displayName: 'unit',
-      testEnvironment: 'node',
-      roots: ['<rootDir>/test/unit'],
-      setupFiles: ['<rootDir>/test/support/seedPropertyTests.ts'],
-      // uuid is published as ES modules only.
-      transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
-    '<rootDir>/test/*/jest.config.js',
+    {
+      ...nodeProject,
+      displayName: 'peers',
+      testMatch: ['<rootDir>/test/peers/**/*.test.ts'],
+    },
   ],
 };
