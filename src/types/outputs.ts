@@ -1,5 +1,7 @@
 import type {CueKind, Id, MidiPayload, OscPayload} from './payloads';
-import type {Cue} from './records';
+import type {Cue, RemoteGesture} from './records';
+import type {Result, Unsubscribe} from './result';
+import type {BleCharacteristic, MidiPort} from './rig';
 import type {RecordMap} from './workspace';
 
 export interface SendResult {
@@ -67,4 +69,53 @@ export interface ConnectionState {
 export interface LogEvent extends SendResult {
   deviceId: Id | null;
   cueId: Id | null;
+}
+
+export interface Bulb {
+  lightId: string;
+  name: string;
+  whiteOnly: boolean;
+}
+
+export interface BridgePairing {
+  /** Resolves to the reference to save in `Device.credential`. */
+  result: Promise<Result<string>>;
+  /** Settles `result` as failed. */
+  cancel(): void;
+}
+
+export interface FoundBleDevice {
+  bleId: string;
+  name: string;
+  /** It advertises BTHome, so it can be added as a remote. */
+  isButton: boolean;
+}
+
+export interface RemotePress {
+  /** As `RemoteBinding.button`. */
+  button: string;
+  gesture: RemoteGesture;
+}
+
+/** What Device Setup and the Inspector ask of devices. No promise rejects. */
+export interface DeviceController {
+  /** The message says what was found. */
+  testDevice(deviceId: Id): Promise<SendResult>;
+  listMidiPorts(): Promise<Result<MidiPort[]>>;
+  /** Waits for the link button, then stores the key in `Rig.secrets`. */
+  pairBridge(deviceId: Id): BridgePairing;
+  listBulbs(bridgeId: Id): Promise<Result<Bulb[]>>;
+  /** `onChange` is throttled. The scan retries by itself after `onError`. */
+  scanBleDevices(
+    onChange: (foundDevices: FoundBleDevice[]) => void,
+    onError: (message: string) => void,
+  ): Unsubscribe;
+  listBleCharacteristics(deviceId: Id): Promise<Result<BleCharacteristic[]>>;
+  /** No remote fires an action until the returned function is called. */
+  learnRemotePress(
+    deviceId: Id,
+    onPress: (press: RemotePress) => void,
+  ): Unsubscribe;
+  recheckPermissions(): void;
+  openSystemSettings(): Promise<void>;
 }

@@ -63,4 +63,6 @@ export interface KeyEvent {
 
 export interface KeyEventSource {
   subscribe(listener: (event: KeyEvent) => void): Unsubscribe;
+  /** Reports that a keyboard has connected. It may then deliver buffered presses. */
+  subscribeToConnections(listener: () => void): Unsubscribe;
 }
