@@ -1,4 +1,4 @@
-import type {CueContent, CueKind, Id} from './payloads';
+import type {CueContent, CueKind, Id, OscMessage} from './payloads';
 
 export interface Show {
   id: Id;
@@ -71,6 +71,8 @@ export interface TemplateBase {
   updatedAt: string;
   /** Non-null for `curve` templates only. */
   points: readonly CurvePoint[] | null;
+  /** `Curve.argIndex` of a `curve` template. Absent means 0. */
+  argIndex?: number;
 }
 
 export type Template<Kind extends CueKind = CueKind> = TemplateBase &
@@ -106,11 +108,21 @@ export interface CurvePoint {
   interp: 'linear' | 'bezier' | 'step';
 }
 
-export interface Curve {
+export interface CurveShape {
+  /** Position of the OSC argument that the curve drives. */
+  argIndex: number;
+  /** In time order. */
+  points: readonly CurvePoint[];
+}
+
+export interface Curve extends CurveShape {
   id: Id;
   trackId: Id;
-  argIndex: number;
-  points: readonly CurvePoint[];
+}
+
+/** One OSC address of a recording. `args` are those of its first message. */
+export interface RecordedTake extends OscMessage {
+  curves: readonly CurveShape[];
 }
 
 export type DeviceKind =
