@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './dimensions';
+export * from './icons';
+export * from './layoutStyles';
+export * from './typography';
