@@ -29,5 +29,9 @@ export function createKeyEventSource(): KeyEventSource {
       );
       return () => subscription.remove();
     },
+    subscribeToConnections(listener) {
+      const subscription = NativeKeys.onKeyboardConnected(listener);
+      return () => subscription.remove();
+    },
   };
 }

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import {Linking, PermissionsAndroid, Platform} from 'react-native';
 import {State} from 'react-native-ble-plx';
 import type {PermissionGateway} from '@/types';
@@ -5,16 +6,26 @@ import {getBleManager} from './bleManager';
 
 const ANDROID_12_API_LEVEL = 31;
 
-async function requestAndroidBluetooth(apiLevel: number): Promise<boolean> {
-  const {PERMISSIONS, RESULTS} = PermissionsAndroid;
+function createAndroidBluetoothRequest(
+  apiLevel: number,
+): () => Promise<boolean> {
+  const {PERMISSIONS} = PermissionsAndroid;
   const permissions =
     apiLevel >= ANDROID_12_API_LEVEL
       ? [PERMISSIONS.BLUETOOTH_SCAN, PERMISSIONS.BLUETOOTH_CONNECT]
       : [PERMISSIONS.ACCESS_FINE_LOCATION];
-  const results = await PermissionsAndroid.requestMultiple(permissions);
-  return permissions.every(
-    permission => results[permission] === RESULTS.GRANTED,
+  // A prompt pauses the activity, so prompting on each foreground would loop.
+  const promptOnce = once(() =>
+    PermissionsAndroid.requestMultiple(permissions),
   );
+
+  return async () => {
+    await promptOnce();
+    const grants = await Promise.all(
+      permissions.map(permission => PermissionsAndroid.check(permission)),
+    );
+    return grants.every(Boolean);
+  };
 }
 
 /** The manager's state is unknown until the user answers the prompt. */
@@ -32,10 +43,10 @@ function requestIosBluetooth(): Promise<boolean> {
 
 export function createPermissionGateway(): PermissionGateway {
   return {
-    requestBluetooth: () =>
+    requestBluetooth:
       Platform.OS === 'android'
-        ? requestAndroidBluetooth(Platform.Version)
-        : requestIosBluetooth(),
+        ? createAndroidBluetoothRequest(Platform.Version)
+        : requestIosBluetooth,
     openSystemSettings: () => Linking.openSettings(),
   };
 }

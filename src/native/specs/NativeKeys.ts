@@ -13,6 +13,8 @@ export interface Spec extends TurboModule {
   /** Only these keys are reported. They reach views only while a text input has focus. */
   captureKeys(keyCodes: number[]): void;
   readonly onKey: CodegenTypes.EventEmitter<NativeKeyEvent>;
+  /** Emitted only after `captureKeys`. */
+  readonly onKeyboardConnected: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('LimecueKeys');
