@@ -1,0 +1,29 @@
+import {createRoot} from 'react-dom/client';
+import {assembleApp} from '@/assemble';
+import App from '../../App';
+import {connectRelay} from '../relay/relayClient';
+import {createPeripheralStore} from '../stage/page/peripheralStore';
+import {createVirtualBluetooth} from '../stage/page/virtualBluetooth';
+import {createBrowserRig} from './rig/browserRig';
+import {acquireTabLock} from './tabLock';
+
+async function main(): Promise<void> {
+  const appRoot = createRoot(document.getElementById('app')!);
+  await acquireTabLock(() =>
+    appRoot.render(
+      <p>Limecue is open in another tab. Close that tab to continue here.</p>,
+    ),
+  );
+
+  const [relay] = await Promise.all([
+    connectRelay(),
+    ...Array.from(document.fonts, font => font.load()),
+  ]);
+  const peripherals = createPeripheralStore();
+  const bluetooth = createVirtualBluetooth(peripherals);
+  const rig = await createBrowserRig({relay, peripherals, bluetooth});
+  const app = assembleApp(rig);
+  appRoot.render(<App app={app} />);
+}
+
+main();

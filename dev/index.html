@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Limecue</title>
+    <link rel="icon" href="./browser/favicon.svg" />
+    <link rel="stylesheet" href="./browser/page.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <div id="stage"></div>
+    <script type="module" src="./browser/main.tsx"></script>
+  </body>
+</html>
