@@ -1,0 +1,32 @@
+import type {Mirror} from './mirror';
+
+export const JOURNAL_KEY_KINDS = [
+  'checkpoint',
+  'shared',
+  'show',
+  'entry',
+] as const;
+
+type JournalKeyKind = (typeof JOURNAL_KEY_KINDS)[number];
+
+/** All kinds share one revision counter. */
+export function getJournalKey(kind: JournalKeyKind, revision: number): string {
+  return `${kind}:${revision}`;
+}
+
+/** Returns the number of each key of the form `prefix:number`, largest first. */
+export function listKeyNumbers(
+  keys: readonly string[],
+  prefix: string,
+): number[] {
+  const keyPattern = new RegExp(`^${prefix}:(\\d+)$`);
+  return keys
+    .flatMap(key => keyPattern.exec(key)?.[1] ?? [])
+    .map(Number)
+    .sort((first, second) => second - first);
+}
+
+/** Newest first. */
+export function listRevisions(mirror: Mirror, kind: JournalKeyKind): number[] {
+  return listKeyNumbers(mirror.listKeys(), kind);
+}
