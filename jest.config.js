@@ -13,6 +13,20 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
     {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      testMatch: ['<rootDir>/test/native/**/*.test.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/native/support/installNativeModules.ts',
+      ],
+      transformIgnorePatterns: [
+        '/node_modules/(?!.*(react-native|@react-navigation|@gorhom|@shopify|uuid))',
+      ],
+      clearMocks: true,
+    },
+    {
       ...nodeProject,
       displayName: 'peers',
       testMatch: ['<rootDir>/test/peers/**/*.test.ts'],
