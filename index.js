@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
+import {assembleApp} from '@/assemble';
+import {createNativeRig} from '@/native';
 import App from './App';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const app = assembleApp(createNativeRig());
+
+function TabletApp() {
+  return <App app={app} />;
+}
+
+AppRegistry.registerComponent(appName, () => TabletApp);
