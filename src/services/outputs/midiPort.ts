@@ -1,0 +1,118 @@
+import {
+  createFailure,
+  createSentOutcome,
+  type Failure,
+  SESSION_CLOSED,
+} from '@/services/outcomes';
+import {createPendingSends} from '@/services/pendingSends';
+import type {DeviceContext, SendOutcome} from '@/services/session';
+import {createBackoff, settleWithTimeout} from '@/services/timers';
+import type {Result, SendResult} from '@/types';
+
+const REOPEN_DELAYS_MS = [250, 1000, 5000];
+const NO_PORT = createFailure('Choose its MIDI port in Devices.');
+const PORT_UNAVAILABLE = createFailure(
+  'The MIDI port is unplugged, or another app is using it.',
+);
+
+/** Keeps one MIDI port open across replugging. */
+export function openMidiPort(context: DeviceContext) {
+  const {rig, scheduler} = context;
+  const portId = context.device.midiPortId;
+  const timeoutOptions = {rig, scheduler, rejectionFailure: PORT_UNAVAILABLE};
+  const pendingSends = createPendingSends(scheduler);
+  const backoff = createBackoff(scheduler, REOPEN_DELAYS_MS, reconnect);
+  const stopWatchingPorts = rig.midi.subscribeToPortChanges(reconnect);
+  let pendingOpen: Promise<Result> | null = null;
+  let isOpen = false;
+  let isClosed = false;
+  let didLastSendSucceed = false;
+
+  function markOffline(failure: Failure): void {
+    isOpen = false;
+    context.setHealth('offline', failure.message);
+    pendingSends.failAll(failure);
+    if (!isClosed) {
+      backoff.scheduleRetry();
+    }
+  }
+
+  function handleOpenResult(result: Result): Result {
+    pendingOpen = null;
+    if (result.ok) {
+      isOpen = true;
+      context.setHealth('online');
+      pendingSends.sendAll();
+    } else {
+      markOffline(result);
+    }
+    return result;
+  }
+
+  async function reconnect(): Promise<Result> {
+    if (portId === null) {
+      context.setHealth('error', NO_PORT.message);
+      return NO_PORT;
+    }
+    backoff.cancelRetry();
+    pendingOpen ??= settleWithTimeout(
+      rig.midi.openPort(portId),
+      timeoutOptions,
+    ).then(handleOpenResult);
+    return pendingOpen;
+  }
+
+  async function sendBytes(bytes: Uint8Array): Promise<SendOutcome> {
+    if (portId === null) {
+      return NO_PORT;
+    }
+    if (!isOpen) {
+      reconnect();
+      return pendingSends.add(() => sendBytes(bytes));
+    }
+    const sentAtMs = rig.clock.now();
+    const result = await settleWithTimeout(
+      rig.midi.sendBytes(portId, bytes),
+      timeoutOptions,
+    );
+    didLastSendSucceed = result.ok;
+    if (!result.ok) {
+      markOffline(result);
+      return result;
+    }
+    backoff.resetDelay();
+    return createSentOutcome(sentAtMs);
+  }
+
+  /** Sends a note-off or a panic. Logs a failure only if a note can be sounding. */
+  async function sendRelease(bytes: Uint8Array): Promise<void> {
+    const canNoteBeSounding = didLastSendSucceed;
+    const {ok, message} = await sendBytes(bytes);
+    if (!ok && canNoteBeSounding) {
+      didLastSendSucceed = false;
+      context.logResult({ok, message: `A note may be stuck. ${message}`});
+    }
+  }
+
+  async function test(): Promise<SendResult> {
+    const result = await reconnect();
+    return result.ok ? {ok: true, message: 'The MIDI port is open.'} : result;
+  }
+
+  function close(): void {
+    isClosed = true;
+    stopWatchingPorts();
+    backoff.cancelRetry();
+    pendingSends.failAll(SESSION_CLOSED);
+  }
+
+  reconnect();
+  return {
+    sendBytes,
+    sendRelease,
+    failPendingSends: pendingSends.failAll,
+    test,
+    reconnect,
+    close,
+  };
+}

@@ -1,0 +1,31 @@
+import type {DeviceContext} from '@/services/session';
+import type {SendResult} from '@/types';
+
+// Without this delay, a link that drops every other frame would fill the log.
+const RECOVERY_DELAY_MS = 1000;
+
+/** Logs repeated frames and samples when they begin to fail and when they recover. */
+export function createRepeatLog({rig, logResult}: DeviceContext) {
+  let lastFailureAtMs: number | null = null;
+
+  return {
+    /** A cue has its own log entry, which also stands for the repeats after it. */
+    recordCueResult({ok}: SendResult) {
+      lastFailureAtMs = ok ? null : rig.clock.now();
+    },
+    recordRepeatResult({ok, message}: SendResult) {
+      if (!ok) {
+        if (lastFailureAtMs === null) {
+          logResult({ok, message: `Output is failing. ${message}`});
+        }
+        lastFailureAtMs = rig.clock.now();
+      } else if (
+        lastFailureAtMs !== null &&
+        rig.clock.now() - lastFailureAtMs >= RECOVERY_DELAY_MS
+      ) {
+        lastFailureAtMs = null;
+        logResult({ok, message: 'Output is being sent again.'});
+      }
+    },
+  };
+}
