@@ -59,15 +59,17 @@ export function checkCodegen(): void {
   }
 }
 
-function hasNativeCode(packageName: string): boolean {
-  return readdirSync(`node_modules/${packageName}`).some(fileName =>
-    fileName.endsWith('.podspec'),
+function isNativeLibrary(packageName: string): boolean {
+  const fileNames = readdirSync(`node_modules/${packageName}`);
+  return (
+    packageName !== 'react-native' &&
+    fileNames.some(fileName => fileName.endsWith('.podspec'))
   );
 }
 
 export function checkAutolinking(): void {
   const config = JSON.parse(runReactNative(['config']));
-  for (const packageName of Object.keys(dependencies).filter(hasNativeCode)) {
+  for (const packageName of Object.keys(dependencies).filter(isNativeLibrary)) {
     for (const platform of ['android', 'ios']) {
       assert(
         config.dependencies[packageName]?.platforms[platform],
