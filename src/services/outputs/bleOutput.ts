@@ -137,7 +137,7 @@ export function openBleOutput(
     const sentAtMs = rig.clock.now();
     const result = await settleWithTimeout(
       usedConnection.writeBytes(write.value.target, write.value.bytes),
-      {scheduler, rejectionFailure: WRITE_REFUSED},
+      {rig, scheduler, rejectionFailure: WRITE_REFUSED},
     );
     if (connection === usedConnection) {
       recordWriteResult(result);
