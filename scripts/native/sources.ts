@@ -4,18 +4,23 @@ import {runCommand} from './commands';
 
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
 const IOS_SOURCE_DIRECTORY = 'ios/Limecue';
+// The parser recovers from a missing token by inserting an empty node.
+const MISSING_TOKEN_RULE = {
+  kind: 'source_file',
+  has: {regex: '^$', stopBy: 'end'},
+};
 
 function listFileNames(directory: string, pattern: RegExp): string[] {
   return readdirSync(directory).filter(fileName => pattern.test(fileName));
 }
 
-/** Fails on any error node in the syntax tree. It does not check types. */
+/** Parses only: it does not check names or types. */
 export function checkSyntax(language: 'kotlin' | 'swift'): void {
   const rule = {
     id: 'syntax-error',
     language,
     severity: 'error',
-    rule: {kind: 'ERROR'},
+    rule: {any: [{kind: 'ERROR'}, MISSING_TOKEN_RULE]},
   };
   runCommand('ast-grep', [
     'scan',
