@@ -1,0 +1,286 @@
+import maxBy from 'lodash/maxBy';
+import {createCountdown} from '@/engine/anchors';
+import {createDeadlineTimer} from '@/engine/deadlineTimer';
+import type {ActiveCue} from '@/engine/types';
+import type {
+  AudioDriver,
+  AudioFade,
+  Clock,
+  OutputRouter,
+  Scheduler,
+  TransportSnapshot,
+} from '@/types';
+import {readAnchor} from '@/utils/clock';
+import {convertDbToGain, createRamp, multiplyEnvelopes} from './envelope';
+import {
+  createSoundPlayback,
+  createVoiceRequests,
+  isInPointPlayable,
+} from './soundPlayback';
+import type {SoundPlayback, SoundTiming} from './soundPlayback';
+import {createVoicePool, START_LEAD_MS} from './voicePool';
+import type {VoiceRequest, VoiceStatus} from './voicePool';
+
+const MAX_ACTIVE_SOUND_COUNT = 32;
+const MIN_REJOIN_LEAD_MS = 50;
+
+interface AudioOutputOptions {
+  clock: Clock;
+  scheduler: Scheduler;
+  outputs: OutputRouter;
+  audio: AudioDriver;
+}
+
+interface Sound extends SoundPlayback<ActiveCue<'audio'>> {
+  phase: 'opening' | 'started' | 'failed';
+  /** `timing.endMs` before any fade cue lowered it. */
+  scheduledEndMs: number;
+  /** How far ahead the next voice is opened after a late one. It doubles on each attempt. */
+  rejoinLeadMs: number;
+}
+
+/** A voice that is fading out after its cue was stopped. */
+interface FadingVoice {
+  request: VoiceRequest;
+  endAtMs: number;
+}
+
+/** Tracks the active sounds, logs their results, and tells the voice pool what they need. */
+export function createAudioOutput({
+  clock,
+  scheduler,
+  outputs,
+  audio,
+}: AudioOutputOptions) {
+  const soundByCue = new Map<ActiveCue, Sound>();
+  const pool = createVoicePool({audio, onVoiceSettled: updateVoices});
+  const timer = createDeadlineTimer({
+    schedule: scheduler.scheduleAt,
+    onDeadline: updateVoices,
+  });
+  const unsubscribe = audio.subscribeToInterruptions(handleInterruption);
+  let fadingVoices: FadingVoice[] = [];
+  let upcomingSounds: SoundPlayback[] = [];
+
+  function getRequests(sound: SoundPlayback, nowMs: number): VoiceRequest[] {
+    const {fileUri} = sound.timing.cue.payload;
+    return createVoiceRequests(sound, pool.getFileDurationMs(fileUri), nowMs);
+  }
+
+  function getPlayableSounds(): Sound[] {
+    return [...soundByCue.values()].filter(sound => sound.phase !== 'failed');
+  }
+
+  function failSound(sound: Sound, message: string): void {
+    sound.phase = 'failed';
+    outputs.logCueResult(sound.timing, {ok: false, message});
+  }
+
+  function applyVoiceStatus(
+    sound: Sound,
+    status: VoiceStatus | undefined,
+    nowMs: number,
+  ): void {
+    const {payload} = sound.timing.cue;
+    if (
+      !isInPointPlayable(
+        payload,
+        pool.getFileDurationMs(payload.fileUri) ?? Infinity,
+      )
+    ) {
+      failSound(sound, 'The in-point leaves too little of the sound to play.');
+    } else if (status?.phase === 'failed') {
+      failSound(sound, `The sound could not be played: ${status.message}`);
+    } else if (status?.phase === 'late') {
+      sound.joinMs =
+        readAnchor(sound.timing.elapsed, nowMs) + sound.rejoinLeadMs;
+      sound.rejoinLeadMs *= 2;
+    } else if (status?.phase === 'started') {
+      sound.rejoinLeadMs = MIN_REJOIN_LEAD_MS;
+      if (sound.phase === 'opening') {
+        sound.phase = 'started';
+        outputs.logCueResult(sound.timing, {ok: true, message: 'Playing.'});
+      }
+    }
+  }
+
+  function scheduleNextUpdate(
+    requests: readonly VoiceRequest[],
+    nowMs: number,
+  ): void {
+    const deadlines = [
+      ...requests.flatMap(({startAtMs}) => [
+        startAtMs - START_LEAD_MS,
+        startAtMs,
+      ]),
+      ...fadingVoices.map(({endAtMs}) => endAtMs),
+    ];
+    timer.setDeadline(Math.min(...deadlines.filter(atMs => atMs > nowMs)));
+  }
+
+  function updateVoices(): void {
+    const nowMs = clock.now();
+    const sounds = getPlayableSounds();
+    const requestsBySound = sounds.map(sound => getRequests(sound, nowMs));
+    fadingVoices = fadingVoices.filter(({endAtMs}) => endAtMs > nowMs);
+    const requests = [
+      ...fadingVoices.map(({request}) => request),
+      ...requestsBySound.flat(),
+      ...upcomingSounds.flatMap(sound => getRequests(sound, nowMs)),
+    ];
+    const statusByRequest = pool.reconcile(requests, nowMs);
+    scheduleNextUpdate(requests, nowMs);
+
+    const statuses = requestsBySound.map(([current]) =>
+      statusByRequest.get(current),
+    );
+    sounds.forEach((sound, index) =>
+      applyVoiceStatus(sound, statuses[index], nowMs),
+    );
+    if (statuses.some(status => status?.phase === 'late')) {
+      updateVoices();
+    }
+  }
+
+  /** Makes `sound` request a new voice at its present position. */
+  function moveJoinPoint(sound: Sound, nowMs: number): void {
+    sound.joinMs = readAnchor(sound.timing.elapsed, nowMs);
+  }
+
+  function handleInterruption(phase: 'began' | 'ended'): void {
+    const sounds = getPlayableSounds().filter(
+      ({timing}) => timing.elapsed.rate !== 0,
+    );
+    if (phase === 'began') {
+      const result = {ok: false, message: 'The tablet interrupted the sound.'};
+      sounds.forEach(sound =>
+        outputs.logCueResult({...sound.timing, dueAtMs: clock.now()}, result),
+      );
+      return;
+    }
+    // The driver's clock stood still, so every started voice is out of step.
+    pool.reconcile([], clock.now());
+    fadingVoices = [];
+    sounds.forEach(sound => moveJoinPoint(sound, clock.now()));
+    updateVoices();
+  }
+
+  function startSound(activeCue: ActiveCue<'audio'>): void {
+    const sound: Sound = {
+      ...createSoundPlayback(activeCue),
+      phase: 'opening',
+      scheduledEndMs: activeCue.endMs,
+      rejoinLeadMs: MIN_REJOIN_LEAD_MS,
+    };
+    // The sound takes over the voice that was opened for it.
+    upcomingSounds = upcomingSounds.filter(
+      ({timing}) => timing.cue.id !== activeCue.cue.id,
+    );
+    if (activeCue.cue.payload.fileUri === '') {
+      failSound(sound, 'No sound is chosen.');
+    } else if (activeCue.endMs === 0) {
+      failSound(sound, 'The duration is 0, so there is nothing to play.');
+    } else if (soundByCue.size >= MAX_ACTIVE_SOUND_COUNT) {
+      failSound(sound, `${MAX_ACTIVE_SOUND_COUNT} sounds are already playing.`);
+    } else {
+      soundByCue.set(activeCue, sound);
+    }
+  }
+
+  function startFade(
+    fadeCue: ActiveCue<'audio'>,
+    {targetCueId, stop}: AudioFade,
+  ): void {
+    const {durationMs, payload} = fadeCue.cue;
+    const targets = [...soundByCue.values()].filter(
+      ({timing}) => targetCueId === null || timing.cue.id === targetCueId,
+    );
+    for (const sound of targets) {
+      const startMs =
+        readAnchor(sound.timing.elapsed, fadeCue.dueAtMs) - fadeCue.offsetMs;
+      sound.level = createRamp(
+        sound.level,
+        startMs,
+        durationMs,
+        stop ? 0 : convertDbToGain(payload.gainDb),
+      );
+      if (stop) {
+        sound.timing.endMs = Math.min(sound.timing.endMs, startMs + durationMs);
+      }
+    }
+    if (fadeCue.reason !== 'restore') {
+      const message = targets.length > 0 ? 'Fading.' : 'No sound to fade.';
+      outputs.logCueResult(fadeCue, {ok: true, message});
+    }
+  }
+
+  return {
+    updateVoices,
+
+    /** A fade cue that stops a sound lowers that sound's `endMs`. */
+    startCue(activeCue: ActiveCue<'audio'>): void {
+      const {fade} = activeCue.cue.payload;
+      if (fade) {
+        startFade(activeCue, fade);
+      } else {
+        startSound(activeCue);
+      }
+    },
+
+    finishCue(activeCue: ActiveCue): void {
+      const sound = soundByCue.get(activeCue);
+      soundByCue.delete(activeCue);
+      if (sound?.phase === 'opening' && activeCue.offsetMs === 0) {
+        failSound(sound, 'The cue ended before its sound could start.');
+      }
+    },
+
+    cancelCue(activeCue: ActiveCue, fadeMs: number, nowMs: number): void {
+      const sound = soundByCue.get(activeCue);
+      soundByCue.delete(activeCue);
+      const fadeOut = createRamp([{atMs: nowMs, gain: 1}], nowMs, fadeMs, 0);
+      const requests = sound ? getRequests(sound, nowMs) : [];
+      for (const request of requests.filter(pool.isStarted)) {
+        const envelope = multiplyEnvelopes(request.envelope, fadeOut);
+        fadingVoices.push({
+          request: {...request, envelope},
+          endAtMs: nowMs + fadeMs,
+        });
+      }
+    },
+
+    cutFadingVoices(): void {
+      fadingVoices = [];
+    },
+
+    pauseSounds(nowMs: number): void {
+      soundByCue.forEach(sound => moveJoinPoint(sound, nowMs));
+    },
+
+    /** Their voices are opened by the next `updateVoices`, and started ahead of time. */
+    setUpcomingSounds(timings: readonly SoundTiming[]): void {
+      upcomingSounds = timings
+        .filter(({cue, endMs}) => cue.payload.fileUri !== '' && endMs > 0)
+        .map(createSoundPlayback);
+    },
+
+    getMusicRemaining(nowMs: number): TransportSnapshot['musicRemaining'] {
+      const countdowns = [...soundByCue.values()].map(
+        ({timing, scheduledEndMs}) =>
+          createCountdown(timing.elapsed, scheduledEndMs),
+      );
+      const longest = maxBy(countdowns, countdown =>
+        readAnchor(countdown, nowMs),
+      );
+      return longest?.valueMs === Infinity ? 'loop' : longest ?? null;
+    },
+
+    close(): void {
+      unsubscribe();
+      soundByCue.clear();
+      fadingVoices = [];
+      upcomingSounds = [];
+      updateVoices();
+    },
+  };
+}
