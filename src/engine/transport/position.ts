@@ -1,0 +1,70 @@
+import {findRowIndex, getCues} from '@/engine/showQueries';
+import type {Id, SetlistItem, ShowDocument, ShowPosition} from '@/types';
+
+export function getSetlistItems(
+  show: ShowDocument,
+  setlistId: Id | null,
+): readonly SetlistItem[] {
+  return (setlistId && show.setlists[setlistId]?.items) || [];
+}
+
+/** Drops a setlist that no longer exists, and selects an item that names the position's sequence. */
+export function resolveSetlistItem(
+  show: ShowDocument,
+  position: ShowPosition,
+): ShowPosition {
+  const {setlistId, setlistItemId, sequenceId} = position;
+  const candidates = getSetlistItems(show, setlistId).filter(
+    item => item.sequenceId === sequenceId,
+  );
+  const item = candidates.find(({id}) => id === setlistItemId) ?? candidates[0];
+  return {
+    ...position,
+    setlistId:
+      setlistId !== null && show.setlists[setlistId] ? setlistId : null,
+    setlistItemId: item?.id ?? null,
+  };
+}
+
+/** Where a show opens: `saved` as far as it still exists, and otherwise the top. */
+export function resolveOpeningPosition(
+  show: ShowDocument,
+  saved: ShowPosition | null,
+): ShowPosition {
+  const {sequenceIds, setlistIds} = show.show;
+  const sequenceId =
+    sequenceIds.find(id => id === saved?.sequenceId) ?? sequenceIds[0] ?? null;
+  const cues = getCues(show, sequenceId);
+  const standbyIndex = findRowIndex(cues, saved?.standbyCueId ?? null) ?? 0;
+  return resolveSetlistItem(show, {
+    sequenceId,
+    standbyCueId: cues[standbyIndex]?.id ?? null,
+    setlistId:
+      setlistIds.find(id => id === saved?.setlistId) ?? setlistIds[0] ?? null,
+    setlistItemId: saved?.setlistItemId ?? null,
+  });
+}
+
+/** The item at offset `step` from the current one. With no current item, the next is the first. */
+export function findAdjacentItem(
+  show: ShowDocument,
+  position: ShowPosition,
+  step: 1 | -1,
+): SetlistItem | undefined {
+  const items = getSetlistItems(show, position.setlistId);
+  return items[items.findIndex(({id}) => id === position.setlistItemId) + step];
+}
+
+/** The first item after the current one that has a cue to stand by. */
+export function findNextPlayableItem(
+  show: ShowDocument,
+  position: ShowPosition,
+): SetlistItem | undefined {
+  const items = getSetlistItems(show, position.setlistId);
+  const currentIndex = items.findIndex(({id}) => id === position.setlistItemId);
+  return currentIndex === -1
+    ? undefined
+    : items
+        .slice(currentIndex + 1)
+        .find(item => getCues(show, item.sequenceId).length > 0);
+}

@@ -1,0 +1,143 @@
+import {getCueEndMs} from '@/document/chains';
+import {getDmxUniverse} from '@/document/cueReferences';
+import {createFrozenAnchor, createRunningAnchor} from '@/engine/anchors';
+import type {ReplayedLayer} from '@/engine/dmx/dmxOutput';
+import {defineCueLayer} from '@/engine/dmx/layers';
+import {findRowIndex, isCueEnabled} from '@/engine/showQueries';
+import type {Cue, Id} from '@/types';
+import {selectResentCues} from './restoreSelection';
+import {cancelCues, removeRun, sortRunningCues, startCue} from './runs';
+import {findRun, getActiveCues} from './session';
+import type {ChainRun, Session} from './session';
+
+/** Cancels the chain at `headIndex` and every later one, so that their cues can fire again. */
+export function rewindToRow(
+  session: Session,
+  headIndex: number,
+  audioFadeMs: number,
+  nowMs: number,
+): void {
+  const cues = getActiveCues(session);
+  const isRewound = (cueId: Id | null) =>
+    (findRowIndex(cues, cueId) ?? -1) >= headIndex;
+  for (const run of [...session.runByChain.values()]) {
+    if (run.cues === cues && run.chain.headIndex >= headIndex) {
+      removeRun(session, run, nowMs);
+    }
+  }
+  cancelCues(session, ({cue}) => isRewound(cue.id), audioFadeMs, nowMs);
+  if (isRewound(session.lastVideoCueId)) {
+    session.lastVideoCueId = null;
+    session.outputs.stopVideo();
+  }
+  [...session.firedCueIds]
+    .filter(isRewound)
+    .forEach(cueId => session.firedCueIds.delete(cueId));
+  session.hasClearedFiredCues = true;
+}
+
+function getOffsetMs(cue: Cue, positionMs: number): number {
+  return Math.max(0, positionMs - cue.startMs);
+}
+
+/** Whether the cue's levels depend on its block running, so that its final levels would be wrong. */
+function isTimedLighting(cue: Cue): boolean {
+  return cue.kind === 'dmx'
+    ? cue.payload.releaseAtEnd
+    : getDmxUniverse(cue) !== null;
+}
+
+/** Replays `earlierCues` through the mixers, on a clock that reads `positionMs` at `nowMs`. */
+function restoreDmx(
+  session: Session,
+  earlierCues: readonly Cue[],
+  positionMs: number,
+  nowMs: number,
+): void {
+  const {show} = session;
+  const replayedLayers: ReplayedLayer[] = [];
+  for (const cue of earlierCues) {
+    const definition = defineCueLayer(show, cue);
+    if (definition) {
+      const startAtMs = nowMs - getOffsetMs(cue, positionMs);
+      // An unfinished fade that did not join is taken as complete.
+      const elapsed =
+        getCueEndMs(cue) > positionMs
+          ? createFrozenAnchor(cue.durationMs)
+          : createRunningAnchor(0, startAtMs);
+      replayedLayers.push({
+        definition,
+        startAtMs,
+        owner: session.runningCueById.get(cue.id) ?? {elapsed},
+      });
+    }
+  }
+  session.player.dmx.restoreLevels({
+    entryLevels: session.entry?.levels ?? new Map(),
+    excludedLayers: getActiveCues(session)
+      .filter(cue => show.tracks[cue.trackId].skipRestore)
+      .flatMap(cue => defineCueLayer(show, cue) ?? []),
+    replayedLayers,
+  });
+}
+
+interface RestorePoint {
+  positionMs: number;
+  /** The cues that come before the point, in list order. */
+  skippedCues: readonly Cue[];
+  /** The runs that start part-way at the point. Their unfinished blocks join. */
+  joinedRuns: ReadonlySet<ChainRun | null>;
+}
+
+/** Gives the stage the state that `skippedCues` would have left. */
+export function restoreStage(
+  session: Session,
+  point: RestorePoint,
+  nowMs: number,
+): void {
+  const {show} = session;
+  const {positionMs, joinedRuns} = point;
+  const skippedCues = [...point.skippedCues].sort(
+    (first, second) => first.startMs - second.startMs,
+  );
+  const isRestorable = (cue: Cue) =>
+    isCueEnabled(show, cue) && !show.tracks[cue.trackId].skipRestore;
+  const joinedCues = new Set(
+    skippedCues.filter(
+      cue =>
+        getCueEndMs(cue) > positionMs &&
+        !session.runningCueById.has(cue.id) &&
+        (joinedRuns.has(findRun(session, cue.id)) ||
+          (isTimedLighting(cue) && isRestorable(cue))),
+    ),
+  );
+  const restorableCues = skippedCues.filter(isRestorable);
+  const resentCues = selectResentCues(restorableCues, joinedCues);
+
+  for (const cue of skippedCues) {
+    const offsetMs = getOffsetMs(cue, positionMs);
+    if (joinedCues.has(cue)) {
+      startCue(
+        session,
+        {cue, dueAtMs: nowMs, offsetMs, reason: 'playback'},
+        {run: findRun(session, cue.id), isSent: resentCues.has(cue)},
+      );
+    } else if (resentCues.has(cue)) {
+      const elapsed = createRunningAnchor(offsetMs, nowMs);
+      session.player.startCue(
+        {
+          cue,
+          dueAtMs: nowMs,
+          offsetMs,
+          reason: 'restore',
+          elapsed,
+          endMs: cue.durationMs,
+        },
+        show,
+      );
+    }
+  }
+  // A replayed fade cue may have brought the end of a joined sound forward.
+  sortRunningCues(session);
+  restoreDmx(session, restorableCues, positionMs, nowMs);
+}
