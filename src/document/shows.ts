@@ -14,7 +14,7 @@ import {getDeviceIds, getDmxUniverse} from './cueReferences';
 import {createDefaultSequence, FIRST_SEQUENCE_NAME} from './defaults';
 import {setField} from './immutable';
 import {createCopyName} from './names';
-import {parseName} from './validation/parseInput';
+import {validateName} from './validation/validateInput';
 
 export function appendEmptySequence(
   document: ShowDocument,
@@ -38,7 +38,7 @@ export function createShowDocument(
   const document: ShowDocument = {
     show: {
       id: context.createId(),
-      name: parseName(name),
+      name: validateName(name),
       createdAt: context.timestamp,
       updatedAt: context.timestamp,
       sequenceIds: [],
@@ -61,7 +61,7 @@ export function renameShowDocument(
   document: ShowDocument,
   name: string,
 ): ShowDocument {
-  const show = setField(document.show, 'name', parseName(name));
+  const show = setField(document.show, 'name', validateName(name));
   return setField(document, 'show', show);
 }
 

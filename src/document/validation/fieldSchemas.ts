@@ -9,6 +9,10 @@ import {
 
 // Each message is a predicate. The caller puts the field's name before it.
 
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 export function isInRange(value: unknown, range: NumberRange): value is number {
   return (
     typeof value === 'number' &&

@@ -1,8 +1,11 @@
 import type {z} from 'zod';
 
+import type {CueKind, PayloadByKind} from '@/types';
 import {UserError} from '@/utils/errors';
 
 import {nameSchema, timeSchema} from './fieldSchemas';
+import {PAYLOAD_SCHEMAS} from './payloadSchemas';
+import {cueLabelsSchema} from './recordSchemas';
 
 /** What the screens call each field that a user can get wrong. */
 const FIELD_LABELS: Record<PropertyKey, string | undefined> = {
@@ -45,10 +48,10 @@ const FIELD_LABELS: Record<PropertyKey, string | undefined> = {
 };
 
 /**
- * Parses a value that the user gave, or throws a `UserError` that names the
+ * Returns the clean form of `value`, or throws a `UserError` that names the
  * field. `subject` names `value` itself, e.g. "The cue".
  */
-export function parseInput<Output>(
+export function validateInput<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
   subject: string,
@@ -62,11 +65,23 @@ export function parseInput<Output>(
   throw new UserError(`${labels.pop() ?? subject} ${message}.`);
 }
 
-export function parseName(name: string): string {
-  return parseInput(nameSchema, name, 'The name');
+export function validateName(name: string): string {
+  return validateInput(nameSchema, name, 'The name');
 }
 
 /** Rounds first, since gestures and beat grids give fractional times. */
-export function parseTimeMs(timeMs: number, subject: string): number {
-  return parseInput(timeSchema, Math.floor(timeMs + 0.5), subject);
+export function validateTimeMs(timeMs: number, subject: string): number {
+  return validateInput(timeSchema, Math.floor(timeMs + 0.5), subject);
+}
+
+export function validatePayload<Kind extends CueKind>(
+  kind: Kind,
+  payload: unknown,
+): PayloadByKind[Kind] {
+  return validateInput(PAYLOAD_SCHEMAS[kind], payload, 'The cue');
+}
+
+/** Unlike other records, a cue may have a blank name. */
+export function validateCueName(name: string): string {
+  return validateInput(cueLabelsSchema.shape.name, name, 'The name');
 }

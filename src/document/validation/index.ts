@@ -1,0 +1,4 @@
+export {PAYLOAD_SCHEMAS} from './payloadSchemas';
+export * from './recordSchemas';
+export * from './sequenceLimits';
+export * from './validateInput';
