@@ -1,8 +1,13 @@
 import type {Cue, Id} from '@/types';
 
 import {type Chain, getChainIndex} from './chains';
-import {type ChainMembers, deriveStarts, getGoPointMs} from './chainTiming';
-import {reuseArray} from './immutable';
+import {
+  type ChainMembers,
+  deriveStarts,
+  getGoPointMs,
+  splitIntoChains,
+} from './chainTiming';
+import {reuseArray, setField} from './immutable';
 
 export interface AddedChain {
   members: ChainMembers;
@@ -112,4 +117,21 @@ export function replaceCues(
   return transformChains(cues, Array.from(replacementById.keys()), members => [
     deriveStarts(members.map(cue => replacementById.get(cue.id) ?? cue)),
   ]);
+}
+
+/**
+ * Makes any rows obey the chain rules: derives each follower's start, shortens
+ * a head's pre-wait that would begin before 0, and sorts chains by GO point.
+ */
+export function normalizeCueList(rows: readonly Cue[]): readonly Cue[] {
+  const added = splitIntoChains(rows).map((members, tieBreakIndex) => {
+    const head = members[0];
+    const preWaitMs = Math.min(head.preWaitMs, head.startMs);
+    const validHead = setField(head, 'preWaitMs', preWaitMs);
+    return {
+      members: deriveStarts([validHead].concat(members.slice(1))),
+      tieBreakIndex,
+    };
+  });
+  return replaceChains([], [], added);
 }

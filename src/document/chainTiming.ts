@@ -38,6 +38,15 @@ export function shiftChain(
   return members.map(cue => shiftCue(cue, deltaMs));
 }
 
+export function setLastFollow(
+  members: ChainMembers,
+  follow: Follow,
+): ChainMembers {
+  return members.map((cue, index) =>
+    index === members.length - 1 ? setField(cue, 'follow', follow) : cue,
+  );
+}
+
 /** Keeps follows and pre-waits, and moves the followers to match them. */
 export function deriveStarts(members: ChainMembers): ChainMembers {
   const derived = [members[0]];

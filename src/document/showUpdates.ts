@@ -1,6 +1,13 @@
-import type {Cue, CurveShape, Id, Sequence, ShowDocument} from '@/types';
+import type {
+  Cue,
+  CurveShape,
+  Id,
+  Sequence,
+  SetlistItem,
+  ShowDocument,
+} from '@/types';
 
-import {mergeFields, setField} from './immutable';
+import {mergeFields, reuseArray, setField} from './immutable';
 
 export function getLastEndMs(cues: readonly Cue[]): number {
   let lastEndMs = 0;
@@ -47,4 +54,24 @@ export function setCurveFields(
   const curve = mergeFields(show.curvesByTrackId[trackId], fields);
   const curves = setField(show.curvesByTrackId, trackId, curve);
   return setField(show, 'curvesByTrackId', curves);
+}
+
+/** Also makes each `SetlistItem.order` equal its index. */
+export function setSetlistItems(
+  show: ShowDocument,
+  setlistId: Id,
+  items: readonly SetlistItem[],
+): ShowDocument {
+  const previous = show.setlists[setlistId];
+  const ordered = items.map((item, order) => setField(item, 'order', order));
+  const setlist = setField(
+    previous,
+    'items',
+    reuseArray(previous.items, ordered),
+  );
+  return setField(
+    show,
+    'setlists',
+    setField(show.setlists, setlistId, setlist),
+  );
 }
