@@ -32,9 +32,15 @@ function getBindAddress(port: number, scope: NetworkScope): UdpAddress {
 
 /** Binds without address reuse, so that a port in use is an error. */
 export async function bindUdpSocket({host, port}: UdpAddress) {
-  const socket = createSocket('udp4');
+  const socket = createSocket({
+    type: 'udp4',
+    // Hosts are IPv4 addresses. The default lookup would defer each send until the caller yields.
+    lookup: (address, _options, callback) => callback(null, address, 4),
+  });
+  const listening = once(socket, 'listening');
   try {
-    await once(socket.bind(port, host), 'listening');
+    socket.bind(port, host);
+    await listening;
   } catch (error) {
     socket.close();
     throw error;
@@ -64,7 +70,7 @@ export function createNodeUdp(scope: NetworkScope): UdpTransport {
             queueMicrotask(() => onSent(error));
             return;
           }
-          // dgram reads the buffer asynchronously, so `bytes` is copied.
+          // dgram can read the buffer asynchronously, so `bytes` is copied.
           const buffer = Buffer.from(bytes);
           socket.send(buffer, destination.port, destination.host, onSent);
         },
