@@ -11,8 +11,6 @@ export const STAGE_PORTS = {
   rightPlayer: VIDEO_PLAYER_PORT + 1,
 };
 
-export type StageDeviceName = keyof typeof STAGE_PORTS;
-
 export const STAGE_MIDI_PORT = {id: 'stage-keyboard', name: 'Stage keyboard'};
 
 export const STAGE_BLE_DEVICE = {

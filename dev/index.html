@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Limecue</title>
-    <link rel="icon" href="./browser/favicon.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./browser/page.css" />
   </head>
   <body>

@@ -1,13 +1,18 @@
 import {createRoot} from 'react-dom/client';
 import {assembleApp} from '@/assemble';
 import App from '../../App';
+import iconUrl from '../../assets/icon.svg';
 import {connectRelay} from '../relay/relayClient';
 import {createPeripheralStore} from '../stage/page/peripheralStore';
+import {createStageClient} from '../stage/page/stageClient';
+import {createStageSettings} from '../stage/page/stageSettings';
 import {createVirtualBluetooth} from '../stage/page/virtualBluetooth';
+import {VirtualStage} from '../stage/panel/VirtualStage';
 import {createBrowserRig} from './rig/browserRig';
 import {acquireTabLock} from './tabLock';
 
 async function main(): Promise<void> {
+  document.querySelector('link[rel=icon]')!.setAttribute('href', iconUrl);
   const appRoot = createRoot(document.getElementById('app')!);
   await acquireTabLock(() =>
     appRoot.render(
@@ -24,6 +29,18 @@ async function main(): Promise<void> {
   const rig = await createBrowserRig({relay, peripherals, bluetooth});
   const app = assembleApp(rig);
   appRoot.render(<App app={app} />);
+
+  const settings = createStageSettings();
+  createRoot(document.getElementById('stage')!).render(
+    <VirtualStage
+      app={app}
+      settings={settings}
+      stageClient={createStageClient(settings)}
+      peripherals={peripherals}
+      bluetooth={bluetooth}
+      udp={relay.udp}
+    />,
+  );
 }
 
 main();

@@ -6,6 +6,7 @@ import type {HttpServer, InlineConfig} from 'vite';
 import {LOOPBACK_HOST} from '../addresses';
 import type {NetworkScope} from '../node/loopbackGuard';
 import {createRelayRoutes} from '../relay/relayRoutes';
+import {createStageRoutes} from '../stage/stageRoutes';
 import {createRouteMiddleware} from './routes';
 
 interface AppServerOptions extends NetworkScope {
@@ -30,6 +31,7 @@ const ISOLATION_HEADERS = {
 function createViteConfig({port, allowLan}: AppServerOptions): InlineConfig {
   const middleware = createRouteMiddleware({
     ...createRelayRoutes({allowLan}),
+    ...createStageRoutes(),
   });
   const serverOptions = {
     host: LOOPBACK_HOST,

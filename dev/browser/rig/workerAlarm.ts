@@ -1,7 +1,8 @@
 import type {Alarm} from '@/types';
 import type {AlarmRequest} from './alarmWorker';
 
-const JITTER_MS = 4;
+// Equal to the tablet alarm's, so that timing measured here does not flatter it.
+const JITTER_MS = 5;
 
 /** As on the tablet, only the timer runs on another thread; `onFire` runs on the page's. */
 export function createWorkerAlarm(): Alarm {
