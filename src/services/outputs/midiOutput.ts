@@ -4,7 +4,7 @@ import {
   encodeMidiPanic,
 } from '@/protocols/midi';
 import {CANCELLED_BY_PANIC} from '@/services/outcomes';
-import type {DeviceContext, Output} from '@/services/session';
+import type {DeviceContext, Output, SendOutcome} from '@/services/session';
 import type {MidiPayload} from '@/types';
 import {openMidiPort} from './midiPort';
 
@@ -13,7 +13,8 @@ interface MidiOutput extends Output<'midi'> {
 }
 
 interface HeldNote {
-  noteOff: Uint8Array;
+  note: MidiPayload;
+  noteOnOutcome: Promise<SendOutcome>;
   /** How many running cues hold this pitch. */
   cueCount: number;
 }
@@ -26,16 +27,24 @@ export function openMidiOutput(context: DeviceContext): MidiOutput {
   const port = openMidiPort(context);
   const heldNotes = new Map<string, HeldNote>();
 
-  function holdNote(note: MidiPayload): void {
+  async function sendNoteOff({note, noteOnOutcome}: HeldNote): Promise<void> {
+    const {ok, message} = await port.sendBytes(encodeMidiNoteOff(note));
+    // A note-on that failed has its own log entry.
+    if (!ok && (await noteOnOutcome).ok) {
+      context.logResult({ok, message: `A note may be stuck. ${message}`});
+    }
+  }
+
+  function startNote(note: MidiPayload): Promise<SendOutcome> {
     const heldNote = heldNotes.get(getNoteKey(note));
     if (heldNote) {
       // Some instruments need one note-off for each note-on of a pitch.
-      port.sendRelease(heldNote.noteOff);
-      heldNote.cueCount += 1;
-    } else {
-      const noteOff = encodeMidiNoteOff(note);
-      heldNotes.set(getNoteKey(note), {noteOff, cueCount: 1});
+      sendNoteOff(heldNote);
     }
+    const noteOnOutcome = port.sendBytes(encodeMidiMessage(note));
+    const cueCount = (heldNote?.cueCount ?? 0) + 1;
+    heldNotes.set(getNoteKey(note), {note, noteOnOutcome, cueCount});
+    return noteOnOutcome;
   }
 
   function releaseNote(note: MidiPayload): void {
@@ -46,29 +55,27 @@ export function openMidiOutput(context: DeviceContext): MidiOutput {
     heldNote.cueCount -= 1;
     if (heldNote.cueCount === 0) {
       heldNotes.delete(getNoteKey(note));
-      port.sendRelease(heldNote.noteOff);
+      sendNoteOff(heldNote);
     }
   }
 
   function releaseAllNotes(): void {
-    heldNotes.forEach(({noteOff}) => port.sendRelease(noteOff));
+    heldNotes.forEach(sendNoteOff);
     heldNotes.clear();
   }
 
   return {
-    send({cue: {payload}}) {
-      if (payload.type === 'note') {
-        holdNote(payload);
-      }
-      return port.sendBytes(encodeMidiMessage(payload));
-    },
+    send: ({cue: {payload}}) =>
+      payload.type === 'note'
+        ? startNote(payload)
+        : port.sendBytes(encodeMidiMessage(payload)),
     releaseNote,
     test: port.test,
     reconnect: port.reconnect,
     panic() {
       port.failPendingSends(CANCELLED_BY_PANIC);
       releaseAllNotes();
-      port.sendRelease(encodeMidiPanic());
+      port.sendBytes(encodeMidiPanic());
     },
     close() {
       releaseAllNotes();

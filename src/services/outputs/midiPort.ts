@@ -26,7 +26,6 @@ export function openMidiPort(context: DeviceContext) {
   let pendingOpen: Promise<Result> | null = null;
   let isOpen = false;
   let isClosed = false;
-  let didLastSendSucceed = false;
 
   function markOffline(failure: Failure): void {
     isOpen = false;
@@ -75,23 +74,12 @@ export function openMidiPort(context: DeviceContext) {
       rig.midi.sendBytes(portId, bytes),
       timeoutOptions,
     );
-    didLastSendSucceed = result.ok;
     if (!result.ok) {
       markOffline(result);
       return result;
     }
     backoff.resetDelay();
     return createSentOutcome(sentAtMs);
-  }
-
-  /** Sends a note-off or a panic. Logs a failure only if a note can be sounding. */
-  async function sendRelease(bytes: Uint8Array): Promise<void> {
-    const canNoteBeSounding = didLastSendSucceed;
-    const {ok, message} = await sendBytes(bytes);
-    if (!ok && canNoteBeSounding) {
-      didLastSendSucceed = false;
-      context.logResult({ok, message: `A note may be stuck. ${message}`});
-    }
   }
 
   async function test(): Promise<SendResult> {
@@ -109,7 +97,6 @@ export function openMidiPort(context: DeviceContext) {
   reconnect();
   return {
     sendBytes,
-    sendRelease,
     failPendingSends: pendingSends.failAll,
     test,
     reconnect,
