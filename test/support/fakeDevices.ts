@@ -40,6 +40,12 @@ export function buildSendableCue(kind, id, {payload, ...fields} = {}) {
   });
 }
 
+/** A binding of the remote that `buildDevice('remote')` makes. */
+export function buildBinding(gesture, action, button = null) {
+  const id = `${button}-${gesture}`;
+  return {id, deviceId: 'remote-device', button, gesture, action};
+}
+
 /** Answers the app's packets with the real player's protocol code. */
 export function attachVideoPlayer(rig, {port, clockOffsetMs = 0}) {
   const player = {target: null, failedClip: null};
