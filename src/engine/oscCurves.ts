@@ -25,7 +25,11 @@ interface CurveGroup {
   isChanged: boolean;
 }
 
-function replaceValue(argument: OscArgument, value: number): OscArgument {
+/** Converts `value` to the type of `argument`. */
+export function replaceArgumentValue(
+  argument: OscArgument,
+  value: number,
+): OscArgument {
   switch (argument.type) {
     case 'i':
       return {
@@ -54,7 +58,7 @@ function sampleGroup({args, curveByCue}: CurveGroup, atMs: number): void {
       points,
       Math.min(readAnchor(elapsed, atMs), endMs),
     );
-    args[argIndex] = replaceValue(args[argIndex], value);
+    args[argIndex] = replaceArgumentValue(args[argIndex], value);
   });
 }
 

@@ -78,3 +78,24 @@ export type EngineCommand =
 export interface Engine {
   dispatch(command: EngineCommand): void;
 }
+
+export interface HeardAddress {
+  address: string;
+  /** The numeric arguments of the newest message. */
+  lastValues: number[];
+}
+
+export interface RecorderState {
+  phase: 'idle' | 'armed' | 'recording';
+  /** Null while idle. */
+  port: number | null;
+  /** Null records every address. */
+  addressFilter: string | null;
+  /** In order of first arrival, whether or not they pass `addressFilter`. */
+  heardAddresses: readonly HeardAddress[];
+  pointCount: number;
+  durationMs: number;
+  /** The take has reached a limit and no longer grows. */
+  isFull: boolean;
+  droppedPacketCount: number;
+}
