@@ -91,16 +91,20 @@ function fitChains(
   limitMs: number,
 ): ChainMembers[] {
   const firstGoPointMs = getGoPointMs(chains[0]);
-  const spanMs = getGoPointMs(chains[chains.length - 1]) - firstGoPointMs;
+  // Offsets never decrease, so the chains keep their order in the list.
+  let spanMs = 0;
+  const offsetsMs = chains.map(members => {
+    spanMs = Math.max(spanMs, getGoPointMs(members) - firstGoPointMs);
+    return spanMs;
+  });
   const roomMs = limitMs - fromMs;
   const scale =
     spanMs === 0 || spanMs < roomMs
       ? 1
       : (roomMs - roomMs / chains.length) / spanMs;
-  return chains.map(members => {
-    const goPointMs = getGoPointMs(members);
-    const offsetMs = Math.floor((goPointMs - firstGoPointMs) * scale);
-    return shiftChain(members, fromMs + offsetMs - goPointMs);
+  return chains.map((members, index) => {
+    const goPointMs = fromMs + Math.floor(offsetsMs[index] * scale);
+    return shiftChain(members, goPointMs - getGoPointMs(members));
   });
 }
 
@@ -155,8 +159,8 @@ function joinBetweenMembers(
 }
 
 /**
- * Inserts `newChains`, which are in GO point order, below a row (-1 for the
- * top), and gives them the times that put them there.
+ * Inserts `newChains` below a row (-1 for the top), and gives them the times
+ * that put them there.
  */
 export function insertChainsAfterRow(
   cues: readonly Cue[],

@@ -10,6 +10,8 @@ import {setSequenceFields} from './showUpdates';
 export type NewTrack = Pick<Track, 'id' | 'kind'> &
   Partial<Pick<Track, 'name' | 'muted' | 'skipRestore'>>;
 
+export const EMPTY_CURVE: CurveShape = {argIndex: 0, points: []};
+
 export function listTracks(show: ShowDocument, sequenceId: Id): Track[] {
   return show.sequences[sequenceId].trackIds.map(id => show.tracks[id]);
 }

@@ -1,3 +1,5 @@
+import min from 'lodash/min';
+
 import {
   insertChainsAfterRow,
   insertChainsByTime,
@@ -13,6 +15,7 @@ import {
   addCurves,
   appendTracks,
   createCurve,
+  EMPTY_CURVE,
   listTracks,
 } from '@/document/tracks';
 import {checkCueCount, validateTimeMs} from '@/document/validation';
@@ -47,9 +50,11 @@ function insertAtPosition(
       afterCueId === null ? -1 : requireRowIndex(cues, afterCueId);
     return insertChainsAfterRow(cues, chains, rowIndex);
   }
+  const firstStartMs = min(chains.map(([head]) => head.startMs)) ?? 0;
+  const firstGoPointMs = min(chains.map(getGoPointMs)) ?? 0;
   const deltaMs = Math.max(
-    validateTimeMs(position.startMs, 'The start') - chains[0][0].startMs,
-    -getGoPointMs(chains[0]),
+    validateTimeMs(position.startMs, 'The start') - firstStartMs,
+    -firstGoPointMs,
   );
   return insertChainsByTime(
     cues,
@@ -59,7 +64,7 @@ function insertAtPosition(
 
 interface PlaceChainsOptions {
   sequenceId: Id;
-  /** In GO point order. Their tracks and curves are in the show already. */
+  /** In list order. Their tracks and curves are in the show already. */
   chains: readonly ChainMembers[];
   /** If absent, the chains keep their times. */
   position?: CuePosition;
@@ -120,12 +125,7 @@ export function placeCue(
   options: PlaceCueOptions,
   context: EditContext,
 ): ShowEditResult {
-  const {
-    sequenceId,
-    cue,
-    position,
-    curve = {argIndex: 0, points: []},
-  } = options;
+  const {sequenceId, cue, position, curve = EMPTY_CURVE} = options;
   requireRecord(show.sequences, sequenceId, 'sequence');
   const existingTrack = findTrackForCue(show, options);
   const trackId = existingTrack?.id ?? context.createId();
