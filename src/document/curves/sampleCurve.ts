@@ -72,6 +72,24 @@ function sampleBezier(from: CurvePoint, to: CurvePoint, tMs: number): number {
   );
 }
 
+/** `tMs` must be at or after `from`, and before `to`. */
+export function sampleSegment(
+  from: CurvePoint,
+  to: CurvePoint,
+  tMs: number,
+): number {
+  switch (from.interp) {
+    case 'linear':
+      return (
+        from.v + ((to.v - from.v) * (tMs - from.tMs)) / (to.tMs - from.tMs)
+      );
+    case 'bezier':
+      return sampleBezier(from, to, tMs);
+    case 'step':
+      return from.v;
+  }
+}
+
 /** Holds the first and last values outside the points. No points gives 0. */
 export function sampleCurve(
   points: readonly CurvePoint[],
@@ -81,12 +99,7 @@ export function sampleCurve(
   if (index < 0) {
     return points[0]?.v ?? 0;
   }
-  const from = points[index];
-  if (index === points.length - 1 || from.interp === 'step') {
-    return from.v;
-  }
-  const to = points[index + 1];
-  return from.interp === 'bezier'
-    ? sampleBezier(from, to, tMs)
-    : from.v + ((to.v - from.v) * (tMs - from.tMs)) / (to.tMs - from.tMs);
+  return index === points.length - 1
+    ? points[index].v
+    : sampleSegment(points[index], points[index + 1], tMs);
 }

@@ -1,7 +1,6 @@
-import last from 'lodash/last';
-
 import {MAX_NAME_LENGTH} from '@/config/limits';
 import {derivePreWaits} from '@/document/chainTiming';
+import {getCurveEndMs} from '@/document/curves/curveExtent';
 import {constrainHandles} from '@/document/curves/handles';
 import {createDefaultCue} from '@/document/defaults';
 import {addCurves, appendTracks, createCurve} from '@/document/tracks';
@@ -41,10 +40,6 @@ function validateCurveShape(shape: CurveShape): CurveShape {
   return {argIndex, points: constrainHandles(points)};
 }
 
-function getCurveEndMs({points}: CurveShape): number {
-  return Math.ceil(last(points)?.tMs ?? 0);
-}
-
 function createCurveEdit(
   label: string,
   {trackId, linkResolution}: CurveTarget,
@@ -63,10 +58,10 @@ function createCurveEdit(
       }
       const previousCurve = show.curvesByTrackId[trackId];
       const curve = validateCurveShape({...previousCurve, ...fields});
-      const endMs = getCurveEndMs(curve);
+      const endMs = getCurveEndMs(curve.points);
       // A block that the user cut short stays short until the curve grows.
       const hasGrown =
-        endMs > Math.max(cue.durationMs, getCurveEndMs(previousCurve));
+        endMs > Math.max(cue.durationMs, getCurveEndMs(previousCurve.points));
       const revised = hasGrown ? {...cue, durationMs: endMs} : cue;
       return applyCueRevision(
         workspace,
@@ -107,7 +102,9 @@ function createTakeRecords(
     },
   });
   const shapes = curves.map(validateCurveShape);
-  const durationMs = Math.max(...shapes.map(getCurveEndMs));
+  const durationMs = Math.max(
+    ...shapes.map(({points}) => getCurveEndMs(points)),
+  );
   return shapes.map(shape => {
     const trackId = context.createId();
     const name =
