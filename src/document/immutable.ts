@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 
 import type {Id, RecordMap} from '@/types';
 
@@ -27,6 +28,15 @@ export function setField<Value extends object, Key extends keyof Value>(
   value: Value[Key],
 ): Value {
   return record[key] === value ? record : {...record, [key]: value};
+}
+
+/** Adds those of `candidates` whose ids are not in `records`. */
+export function addRecords<Value extends {id: Id}>(
+  records: RecordMap<Value>,
+  candidates: readonly Value[],
+): RecordMap<Value> {
+  const added = candidates.filter(({id}) => !(id in records));
+  return added.length === 0 ? records : {...records, ...keyBy(added, 'id')};
 }
 
 export function omitRecords<Value>(

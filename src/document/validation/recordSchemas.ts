@@ -26,10 +26,12 @@ import {pointsSchema} from './pointsSchema';
 const idListSchema = createListSchema(idSchema, MAX_LIST_LENGTH).default([]);
 const orderSchema = z.number('must be a number');
 const cueKindSchema = createEnumSchema(CUE_KINDS);
-const timestampSchema = shortTextSchema.refine(
-  text => !Number.isNaN(Date.parse(text)),
-  'must be an ISO 8601 date and time',
-);
+const timestampSchema = shortTextSchema
+  .refine(
+    text => !Number.isNaN(Date.parse(text)),
+    'must be an ISO 8601 date and time',
+  )
+  .transform(text => new Date(text).toISOString());
 /** Checked against `PAYLOAD_SCHEMAS` once the record's kind is known. */
 const uncheckedPayloadSchema = z.unknown().optional();
 

@@ -1,0 +1,3 @@
+export {checkShowFileSize} from './format';
+export {parseShowFile} from './parseShowFile';
+export {serializeShowFile} from './serializeShowFile';
