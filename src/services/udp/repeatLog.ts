@@ -1,3 +1,4 @@
+import {CANCELLED_BY_PANIC} from '@/services/outcomes';
 import type {DeviceContext} from '@/services/session';
 import type {SendResult} from '@/types';
 
@@ -10,10 +11,16 @@ export function createRepeatLog({rig, logResult}: DeviceContext) {
 
   return {
     /** A cue has its own log entry, which also stands for the repeats after it. */
-    recordCueResult({ok}: SendResult) {
-      lastFailureAtMs = ok ? null : rig.clock.now();
+    recordCueResult(result: SendResult) {
+      if (result !== CANCELLED_BY_PANIC) {
+        lastFailureAtMs = result.ok ? null : rig.clock.now();
+      }
     },
-    recordRepeatResult({ok, message}: SendResult) {
+    recordRepeatResult(result: SendResult) {
+      if (result === CANCELLED_BY_PANIC) {
+        return;
+      }
+      const {ok, message} = result;
       if (!ok) {
         if (lastFailureAtMs === null) {
           logResult({ok, message: `Output is failing. ${message}`});

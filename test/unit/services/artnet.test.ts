@@ -108,6 +108,14 @@ test('frames that fail intermittently are logged once', async () => {
   expect(services.logEvents).toHaveLength(1);
 });
 
+test('a queued frame that Panic drops is not logged as a failure', async () => {
+  const {outputs, advanceBy, logEvents} = await startServices([NODE]);
+  [1, 2].forEach(level => outputs.sendDmxFrame(0, buildLevels(level), []));
+  outputs.panic();
+  await advanceBy(10);
+  expect(logEvents).toEqual([]);
+});
+
 test('a node that never answers stays unknown', async () => {
   const services = await startServices([NODE], {rig: createFakeRig()});
   await services.advanceBy(60_000);
