@@ -40,7 +40,7 @@ interface ServicesOptions extends ServiceContext {
   onArtnetTest(): void;
 }
 
-interface Services {
+export interface Services {
   outputs: OutputRouter;
   devices: DeviceController;
   setDevices(

@@ -15,8 +15,8 @@ export interface ServiceContext {
 
 /** What a session may use. Health reports are ignored once it is closed. */
 export interface DeviceContext extends ServiceContext {
-  /** A change to any field but `name` replaces the session. */
-  device: Omit<Device, 'name'>;
+  /** A change to any field but `name`, which can be outdated, replaces the session. */
+  device: Device;
   setHealth(status: DeviceStatus, message?: string): void;
   /** Reports whether the platform blocks this device's traffic without an error. */
   setNetworkBlocked(isBlocked: boolean): void;

@@ -23,9 +23,9 @@ export function createSessionPool<Session extends DeviceSession>(
   openSession: (context: DeviceContext) => Session,
 ): SessionPool<Session> {
   const sessions = new Map<Id, Session>();
-  const openDevices = new Map<Id, DeviceContext['device']>();
+  const openDevices = new Map<Id, Device>();
 
-  function createContext(device: DeviceContext['device']): DeviceContext {
+  function createContext(device: Device): DeviceContext {
     const isOpen = () => openDevices.get(device.id) === device;
     return {
       rig,
@@ -47,7 +47,7 @@ export function createSessionPool<Session extends DeviceSession>(
 
   function syncDevices(devices: RecordMap<Device>): void {
     for (const [deviceId, openDevice] of openDevices) {
-      if (!isEqual(openDevice, omit(devices[deviceId], 'name'))) {
+      if (!isEqual(omit(openDevice, 'name'), omit(devices[deviceId], 'name'))) {
         openDevices.delete(deviceId);
         sessions.get(deviceId)?.close();
         sessions.delete(deviceId);
@@ -56,7 +56,8 @@ export function createSessionPool<Session extends DeviceSession>(
     }
     for (const device of Object.values(devices)) {
       if (device.kind === kind && !openDevices.has(device.id)) {
-        const openDevice = omit(device, 'name');
+        // A copy, so that its identity tells this session from an earlier one.
+        const openDevice = {...device};
         openDevices.set(device.id, openDevice);
         sessions.set(device.id, openSession(createContext(openDevice)));
       }

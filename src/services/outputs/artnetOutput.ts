@@ -1,3 +1,4 @@
+import {takesUniverse} from '@/document/devices';
 import {
   ART_POLL_PACKET,
   createArtDmxPacket,
@@ -19,10 +20,10 @@ export function openArtnetOutput(
   context: DeviceContext,
   listener: ArtnetListener,
 ) {
-  const {host, universes} = context.device;
+  const {device} = context;
   const outputByUniverse = new Map<number, UniverseOutput>();
   const stopListening = listener.subscribe(({bytes, sender}) => {
-    if (sender.host === host) {
+    if (sender.host === device.host) {
       handlePacket(bytes);
     }
   });
@@ -59,8 +60,7 @@ export function openArtnetOutput(
   }
 
   return {
-    takesUniverse: (universe: number) =>
-      universes.length === 0 || universes.includes(universe),
+    takesUniverse: (universe: number) => takesUniverse(device, universe),
     repeatFrame(universe: number, levels: Uint8Array): void {
       const {stream, packet} = writeFrame(universe, levels);
       stream.sendRepeat('state', packet);

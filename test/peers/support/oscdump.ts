@@ -1,16 +1,10 @@
 import {spawn} from 'node:child_process';
 import {createInterface} from 'node:readline';
-import {openUdpListener} from '../../browser/support/udpListener';
+import {findFreePort} from '../../support/findFreePort';
 import {waitUntil} from '../../support/waitUntil';
 import {requireTools, runTool} from './tools';
 
 const READY_ADDRESS = '/ready';
-
-export async function findFreePort() {
-  const listener = await openUdpListener();
-  await listener.close();
-  return listener.port;
-}
 
 export function sendWithLiblo(port, ...messageArguments) {
   runTool('oscsend', ['127.0.0.1', port, ...messageArguments].map(String));
