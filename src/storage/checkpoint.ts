@@ -1,6 +1,6 @@
 import {listSteps} from '@/document/history';
 import type {Id} from '@/types';
-import {getJournalKey, JOURNAL_KEY_KINDS, listRevisions} from './keys';
+import {getJournalKey, JOURNAL_KEY_KINDS, listKeyNumbers} from './keys';
 import type {Library} from './library';
 import type {Mirror} from './mirror';
 
@@ -28,7 +28,7 @@ export function writeCheckpoint(
   ]);
   // Older checkpoints are removed first, so that none names a removed value.
   for (const kind of JOURNAL_KEY_KINDS) {
-    for (const storedRevision of listRevisions(mirror, kind)) {
+    for (const storedRevision of listKeyNumbers(mirror.listKeys(), kind)) {
       if (!liveRevisions.has(storedRevision)) {
         mirror.removeKey(getJournalKey(kind, storedRevision));
       }

@@ -5,12 +5,7 @@ import {createPatch} from '@/document/patchDiff';
 import type {SharedRecords, ShowDocument, Workspace} from '@/types';
 import {writeCheckpoint} from './checkpoint';
 import {assertSupportedVersion, FORMAT_VERSION} from './envelope';
-import {
-  getJournalKey,
-  JOURNAL_KEY_KINDS,
-  listKeyNumbers,
-  listRevisions,
-} from './keys';
+import {getJournalKey, getNewestRevision, listKeyNumbers} from './keys';
 import {
   applyJournalEntry,
   createShowMetadata,
@@ -66,9 +61,7 @@ function ensureFormatMarker(mirror: Mirror): void {
 /** Loads the library. Throws `NewerFormatError`, after which `mirror` must not be flushed. */
 export function createJournal({mirror}: {mirror: Mirror}): Journal {
   ensureFormatMarker(mirror);
-  const newestStoredRevision = Math.max(
-    ...JOURNAL_KEY_KINDS.map(kind => listRevisions(mirror, kind)[0] ?? 0),
-  );
+  const newestStoredRevision = getNewestRevision(mirror.listKeys());
   let {library, revision, base} = loadLibrary(mirror);
 
   function writeShow(document: ShowDocument): ShowMetadata {

@@ -1,5 +1,3 @@
-import type {Mirror} from './mirror';
-
 export const JOURNAL_KEY_KINDS = [
   'checkpoint',
   'shared',
@@ -26,7 +24,8 @@ export function listKeyNumbers(
     .sort((first, second) => second - first);
 }
 
-/** Newest first. */
-export function listRevisions(mirror: Mirror, kind: JournalKeyKind): number[] {
-  return listKeyNumbers(mirror.listKeys(), kind);
+export function getNewestRevision(keys: readonly string[]): number {
+  return Math.max(
+    ...JOURNAL_KEY_KINDS.map(kind => listKeyNumbers(keys, kind)[0] ?? 0),
+  );
 }

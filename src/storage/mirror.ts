@@ -1,6 +1,9 @@
 import CRC32 from 'crc-32';
+import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 import type {KeyValueStore} from '@/types';
 import {decodeEnvelope, encodeEnvelope, FORMAT_VERSION} from './envelope';
+import {getNewestRevision} from './keys';
 
 const QUARANTINE_KEY_PREFIX = 'damaged:';
 /** Most severe first. */
@@ -24,7 +27,6 @@ export interface Mirror {
   listQuarantinedValues(): string[];
   /** The worst damage since `clearDamageLevel`, across launches. */
   getDamageLevel(): DamageLevel | null;
-  recordDamageLevel(level: DamageLevel): void;
   clearDamageLevel(): void;
   /** Throws the store's error, and keeps the failed and later writes queued. */
   flushWrites(): void;
@@ -35,8 +37,7 @@ function getNoticeKey(level: DamageLevel): string {
 }
 
 export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
-  const keysByStoreIndex = stores.map(store => new Set(store.listKeys()));
-  const keys = new Set(keysByStoreIndex.flatMap(set => Array.from(set)));
+  const keys = new Set(stores.flatMap(store => store.listKeys()));
   const queuedWrites: (() => void)[] = [];
   const queuedTextByKey = new Map<string, string>();
 
@@ -60,12 +61,6 @@ export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
     }
   }
 
-  function recordDamageLevel(level: DamageLevel): void {
-    if (!keys.has(getNoticeKey(level))) {
-      writeText(getNoticeKey(level), '');
-    }
-  }
-
   function quarantineCopy(store: KeyValueStore, key: string): void {
     const envelope = store.getString(key);
     if (envelope !== undefined) {
@@ -76,7 +71,7 @@ export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
   }
 
   function quarantineKey(key: string): void {
-    recordDamageLevel('lost');
+    writeText(getNoticeKey('lost'), '');
     stores.forEach(store => quarantineCopy(store, key));
     removeKey(key);
   }
@@ -93,9 +88,10 @@ export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
         (_, index) => (envelopes[index] ?? envelope) !== envelope,
       );
       if (damagedStore) {
+        // A kill now must not empty the store that has the only valid copies.
         quarantineCopy(damagedStore, key);
         writeText(key, text, [damagedStore]);
-        recordDamageLevel('repaired');
+        writeText(getNoticeKey('repaired'), '', [damagedStore]);
       }
       return text;
     }
@@ -110,23 +106,17 @@ export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
     return text;
   }
 
-  /**
-   * A kill during a write can empty the store being written, so these copies
-   * precede any write to the store that is complete.
-   */
-  function queueMissingCopies(): void {
-    stores.forEach((store, storeIndex) =>
-      keys.forEach(key => {
-        if (!keysByStoreIndex[storeIndex].has(key)) {
-          queuedWrites.push(() =>
-            store.setString(key, listCopies(key)[0] ?? ''),
-          );
-        }
-      }),
-    );
+  function queueMissingCopies(store: KeyValueStore): void {
+    for (const key of difference(Array.from(keys), store.listKeys())) {
+      queuedWrites.push(() => store.setString(key, listCopies(key)[0] ?? ''));
+    }
   }
 
-  queueMissingCopies();
+  // A kill during a write can empty the store being written, so the store that
+  // is behind is completed before any write to the other.
+  sortBy(stores, store => getNewestRevision(store.listKeys())).forEach(
+    queueMissingCopies,
+  );
 
   return {
     listKeys: () => Array.from(keys),
@@ -140,7 +130,6 @@ export function createMirror({stores}: {stores: KeyValueStore[]}): Mirror {
         .flatMap(listCopies),
     getDamageLevel: () =>
       DAMAGE_LEVELS.find(level => keys.has(getNoticeKey(level))) ?? null,
-    recordDamageLevel,
     clearDamageLevel: () => DAMAGE_LEVELS.map(getNoticeKey).forEach(removeKey),
     flushWrites() {
       while (queuedWrites.length > 0) {

@@ -3,7 +3,7 @@ import {createHistory} from '@/document/history';
 import {applyPatch} from '@/document/patch';
 import type {SharedRecords, ShowDocument, Workspace} from '@/types';
 import type {Checkpoint} from './checkpoint';
-import {getJournalKey, listRevisions} from './keys';
+import {getJournalKey, listKeyNumbers} from './keys';
 import {
   applyJournalEntry,
   createShowMetadata,
@@ -31,7 +31,7 @@ export interface LoadedLibrary {
 }
 
 function readNewestValue<Value>(mirror: Mirror, kind: 'checkpoint' | 'shared') {
-  for (const revision of listRevisions(mirror, kind)) {
+  for (const revision of listKeyNumbers(mirror.listKeys(), kind)) {
     const value = readJson<Value>(mirror, getJournalKey(kind, revision));
     if (value) {
       return {revision, value};
@@ -50,7 +50,7 @@ export function readShowSnapshot(
 /** With no checkpoint, indexes whichever snapshots exist: none on a first launch. */
 function rebuildLibrary(mirror: Mirror): LoadedLibrary {
   const sharedRecords = readNewestValue<SharedRecords>(mirror, 'shared')?.value;
-  const shows = listRevisions(mirror, 'show').flatMap(revision => {
+  const shows = listKeyNumbers(mirror.listKeys(), 'show').flatMap(revision => {
     const document = readShowSnapshot(mirror, revision);
     return document ? createShowMetadata(document, revision) : [];
   });
@@ -137,7 +137,7 @@ export function loadLibrary(mirror: Mirror): LoadedLibrary {
     ? loadCheckpoint(mirror, checkpoint.revision, checkpoint.value)
     : rebuildLibrary(mirror);
 
-  const entryRevisions = listRevisions(mirror, 'entry')
+  const entryRevisions = listKeyNumbers(mirror.listKeys(), 'entry')
     .filter(revision => revision > loaded.revision)
     .reverse();
   for (const revision of entryRevisions) {

@@ -48,6 +48,18 @@ export interface LibraryActions {
   exportShow(showId: Id): Result<{fileName: string; text: string}>;
   /** One entry per show, without loading closed shows. */
   listShowReferences(): ShowReferences[];
+  /** Returns those of `soundUris` that stored data, undo or redo might need. */
+  filterUsedSoundUris(soundUris: readonly string[]): string[];
 }
 
-export type DocumentState = DocumentData & EditActions & LibraryActions;
+export interface FileActions {
+  /** Picks a show file and imports it. The value is null if the user cancels. */
+  importShowFile(): Promise<Result<Id | null>>;
+  /** The value is false if the user cancels. */
+  exportShowFile(showId: Id): Promise<Result<boolean>>;
+}
+
+export type DocumentState = DocumentData &
+  EditActions &
+  LibraryActions &
+  FileActions;
