@@ -120,7 +120,12 @@ export function pasteCues(options: {
   return createShowEdit(label, (show, context, workspace) => {
     const result = insertCopies(show, {...options, offsetsMs: [0]}, context);
     // A template may have been edited or deleted since the copy was made.
-    return {...result, show: reconcileTemplates(result.show, workspace)};
+    const hasLinkedCue = options.clipboard.chains
+      .flat()
+      .some(cue => cue.templateId !== null);
+    return hasLinkedCue
+      ? {...result, show: reconcileTemplates(result.show, workspace)}
+      : result;
   });
 }
 

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import {z} from 'zod';
 
@@ -25,6 +26,10 @@ import {oscDestinationSchema, oscPayloadSchema} from './oscSchemas';
 /** A URL, an absolute path, or a path with a `..` segment. */
 const EXTERNAL_PATH_PATTERN = /^\/|[:\\]|(^|\/)\.\.(\/|$)/;
 
+const DMX_CHANNEL_KEYS = new Set(
+  times(DMX_CHANNEL_COUNT, index => String(index + 1)),
+);
+
 export const dmxUniverseSchema = createNumberSchema(RANGES.dmxUniverse);
 const dmxChannelSchema = createNumberSchema(RANGES.dmxChannel);
 const midiDataSchema = createNumberSchema(RANGES.midiData);
@@ -43,9 +48,7 @@ function isChannelMap(value: unknown): boolean {
     isRecord(value) &&
     Object.keys(value).every(
       key =>
-        String(Number(key)) === key &&
-        isInRange(Number(key), RANGES.dmxChannel) &&
-        isInRange(value[key], RANGES.dmxLevel),
+        DMX_CHANNEL_KEYS.has(key) && isInRange(value[key], RANGES.dmxLevel),
     )
   );
 }
