@@ -11,6 +11,7 @@ import {
   importFile,
   MINIMAL_FILE,
   modifyFile,
+  readProjectFile,
   VERSION_1_FILE,
 } from './showFileHelpers';
 
@@ -74,9 +75,15 @@ test('an export holds no credential', () => {
   expect(exportFile(buildWorkspace({devices}))).not.toContain('secret-key');
 });
 
+test('the example in the docs opens', () => {
+  const [, text] =
+    readProjectFile('docs/show-file.md').match(/```json([^`]+)```/);
+  expect(listFirstCues(importFile(text))).toMatchObject([{name: 'Spot up'}]);
+});
+
 describe('an import', () => {
   test.each([
-    ['only the required fields', MINIMAL_FILE],
+    ['few optional fields', MINIMAL_FILE],
     ['every field', VERSION_1_FILE],
   ])('of a file with %s is a valid show', (_name, text) => {
     assertValidWorkspace(importFile(text));

@@ -7,14 +7,16 @@ import {buildContext, buildWorkspace} from '../../support/builders';
 
 const context = buildContext('imported');
 
-function readFixture(fileName) {
-  return readFileSync(path.join(__dirname, '../../fixtures', fileName), 'utf8');
+export function readProjectFile(relativePath) {
+  return readFileSync(path.join(__dirname, '../../..', relativePath), 'utf8');
 }
 
-/** Has only the required fields. */
-export const MINIMAL_FILE = readFixture('first-light.json');
+/** Has few of the optional fields. */
+export const MINIMAL_FILE = readProjectFile('test/fixtures/first-light.json');
 /** An export of release 1.0.0 with every kind and field. Never regenerate it. */
-export const VERSION_1_FILE = readFixture('show-file-v1.json');
+export const VERSION_1_FILE = readProjectFile(
+  'test/fixtures/show-file-v1.json',
+);
 
 export function importFile(text, workspace = buildWorkspace()) {
   const {show, shared} = parseShowFile(text, workspace, context);
