@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import {createHistory} from '@/document/history';
 import {applyPatch} from '@/document/patch';
+import {reconcileTemplates} from '@/document/templates';
 import type {SharedRecords, ShowDocument, Workspace} from '@/types';
 import type {Checkpoint} from './checkpoint';
 import {getJournalKey, listKeyNumbers} from './keys';
@@ -127,12 +128,40 @@ export function countEntry(
   );
 }
 
+/** Quarantines the snapshots that only a lost, newer checkpoint named. */
+function readNewestCheckpoint(mirror: Mirror) {
+  const [newestRevision] = listKeyNumbers(mirror.listKeys(), 'checkpoint');
+  const checkpoint = readNewestValue<Checkpoint>(mirror, 'checkpoint');
+  if (checkpoint && checkpoint.revision < newestRevision) {
+    for (const kind of ['shared', 'show'] as const) {
+      listKeyNumbers(mirror.listKeys(), kind)
+        .filter(revision => revision > checkpoint.revision)
+        .forEach(revision =>
+          mirror.quarantineKey(getJournalKey(kind, revision)),
+        );
+    }
+  }
+  return checkpoint;
+}
+
+/** Undo steps and linked cues can name records that were lost. */
+function removeStaleReferences(library: Library): Library {
+  const {workspace} = library;
+  const openShow =
+    workspace.openShow && reconcileTemplates(workspace.openShow, workspace);
+  return {
+    ...library,
+    workspace: {...workspace, openShow},
+    history: createHistory(null),
+  };
+}
+
 /**
  * Loads the newest valid checkpoint and replays the entries after it. Entries
  * that cannot be replayed are quarantined. Closed shows are not read.
  */
 export function loadLibrary(mirror: Mirror): LoadedLibrary {
-  const checkpoint = readNewestValue<Checkpoint>(mirror, 'checkpoint');
+  const checkpoint = readNewestCheckpoint(mirror);
   let loaded = checkpoint
     ? loadCheckpoint(mirror, checkpoint.revision, checkpoint.value)
     : rebuildLibrary(mirror);
@@ -150,8 +179,7 @@ export function loadLibrary(mirror: Mirror): LoadedLibrary {
     }
   }
 
-  // Without a base, records that the history's patches change may be missing.
   return loaded.base
     ? loaded
-    : {...loaded, library: {...loaded.library, history: createHistory(null)}};
+    : {...loaded, library: removeStaleReferences(loaded.library)};
 }

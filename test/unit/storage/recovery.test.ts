@@ -1,4 +1,5 @@
 import {encodeEnvelope, FORMAT_VERSION} from '@/storage/envelope';
+import {createFakeKeyValueStores} from '../../fakes/fakeKeyValueStore';
 import {buildDevice} from '../../support/builders';
 import {
   applyNameEdits,
@@ -98,6 +99,21 @@ describe('damage in both copies', () => {
     expect(relaunched.getState().workspace.devices).toEqual(
       app.getState().workspace.devices,
     );
+  });
+
+  test('falling back to an older checkpoint keeps the newer snapshots', () => {
+    const app = launchWithShow();
+    const olderContents = app.storage.exportContents();
+    app.createShow('Newer show');
+    truncateNewestValue(app, 'checkpoint');
+    const storage = createFakeKeyValueStores({
+      ...app.storage.exportContents(),
+      'documents-b': olderContents['documents-b'],
+    });
+
+    expect(
+      isTextStored(launchApp({storage}), '"name":"Newer show","createdAt"'),
+    ).toBe(true);
   });
 
   test('a lost show does not affect the others', () => {

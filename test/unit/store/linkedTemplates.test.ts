@@ -1,6 +1,11 @@
 import {deleteTemplate, insertTemplate, updateTemplate} from '@/document/edits';
 import {buildTemplate} from '../../support/builders';
-import {launchApp, relaunchApp, setSharedRecords} from './documentHarness';
+import {
+  launchApp,
+  relaunchApp,
+  setSharedRecords,
+  truncateNewestValue,
+} from './documentHarness';
 
 const TEMPLATE = buildTemplate('osc', 'template', {payload: {address: '/old'}});
 const UPDATE_EDIT = updateTemplate({
@@ -91,3 +96,9 @@ test.each(['openShow', 'deleteShow'])(
     expect(relaunchApp(app).getState().workspace.deletedTemplates).toEqual({});
   },
 );
+
+test('a cue whose template was lost to damage becomes a snapshot', () => {
+  const app = launchWithTwoShows();
+  truncateNewestValue(app, 'shared');
+  expect(getCue(relaunchApp(app)).linkMode).toBe('snapshot');
+});
