@@ -7,6 +7,7 @@ export const colors = {
   active: '#1A1A1A',
   badge: '#262626',
   border: '#1F1F1F',
+  selection: '#303030',
   outline: '#555555',
   gridLine: '#181818',
   transparent: 'transparent',

@@ -10,6 +10,7 @@ export const radii = {
 
 export const sizes = {
   control: 48,
+  fieldLabel: 18,
   sidebarButton: 56,
   sidebar: 216,
   rail: 84,

@@ -1,5 +1,5 @@
 import type {FeatherIconName} from '@react-native-vector-icons/feather/static';
-import type {CueKind, DeviceKind} from '@/types';
+import type {CueKind, DeviceKind, Follow} from '@/types';
 
 export type GlyphName = FeatherIconName;
 
@@ -22,4 +22,10 @@ export const deviceKindIcons: Record<DeviceKind, GlyphName> = {
   ble: cueKindIcons.ble,
   video: cueKindIcons.video,
   remote: 'disc',
+};
+
+export const followIcons: Record<Follow, GlyphName> = {
+  none: 'minus',
+  'auto-continue': 'chevrons-down',
+  'auto-follow': 'corner-right-down',
 };

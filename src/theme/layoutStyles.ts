@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors} from './colors';
-import {radii, spacing} from './dimensions';
+import {radii, sizes, spacing} from './dimensions';
 
 export const layoutStyles = StyleSheet.create({
   fill: {flex: 1, minWidth: 0},
@@ -23,5 +23,14 @@ export const layoutStyles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
-  ignoreTouches: {pointerEvents: 'none'},
+  fieldBox: {
+    height: sizes.control,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.badge,
+    backgroundColor: colors.active,
+  },
+  /** Aligns a control with the box of a labelled field beside it. */
+  besideField: {marginTop: sizes.fieldLabel + spacing.xs},
 });

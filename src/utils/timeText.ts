@@ -26,10 +26,25 @@ export function formatElapsed(timeMs: number): string {
   return formatClock(timeMs, 0);
 }
 
+export function formatTenths(timeMs: number): string {
+  'worklet';
+  return formatClock(timeMs, 1);
+}
+
 /** Rounds up, so that it reads zero only when no time is left. */
 export function formatCountdown(remainingMs: number): string {
   'worklet';
   return `−${formatClock(Math.ceil(remainingMs / 1000) * 1000, 0)}`;
+}
+
+export function formatTenthsCountdown(remainingMs: number): string {
+  'worklet';
+  return `−${formatClock(Math.ceil(remainingMs / 100) * 100, 1)}`;
+}
+
+export function formatSecondsCountdown(remainingMs: number): string {
+  'worklet';
+  return `−${(Math.ceil(Math.max(0, remainingMs) / 100) / 10).toFixed(1)}`;
 }
 
 function countSignificantDecimals(timeMs: number): number {

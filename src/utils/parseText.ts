@@ -7,6 +7,7 @@ const DECIMAL = String.raw`(?:\d+\.?\d*|\.\d+)`;
 const NUMBER_PATTERN = new RegExp(`^[-+]?${DECIMAL}(?:e[-+]?\\d+)?$`);
 const UNIT_TIME_PATTERN = new RegExp(`^(${DECIMAL}) ?(ms|s|sec|m|min|h)?$`);
 const CLOCK_TIME_PATTERN = new RegExp(`^(?:(\\d+):)?(\\d+):(${DECIMAL})$`);
+const PERCENT_RANGE = {min: 0, max: 100, isInteger: false};
 const MS_PER_UNIT: Record<string, number> = {
   ms: 1,
   s: 1000,
@@ -29,6 +30,10 @@ function normalizeNumericText(text: string): string {
 
 function readTimeMs(timeText: string): number {
   const unitMatch = UNIT_TIME_PATTERN.exec(timeText);
+  // "1,500 ms" would otherwise be read as 1.5 ms.
+  if (unitMatch?.[2] === 'ms' && unitMatch[1].includes('.')) {
+    throw new UserError('Type whole milliseconds, without a comma or point.');
+  }
   if (unitMatch) {
     return Number(unitMatch[1]) * MS_PER_UNIT[unitMatch[2] ?? 's'];
   }
@@ -48,7 +53,7 @@ function readTimeMs(timeText: string): number {
 }
 
 /** Returns whole milliseconds. A bare number is in seconds. */
-export function parseTimeMs(text: string): number {
+export function parseTimeText(text: string): number {
   const timeText = normalizeNumericText(text);
   if (timeText.startsWith('-')) {
     throw new UserError('A time cannot be negative.');
@@ -58,6 +63,12 @@ export function parseTimeMs(text: string): number {
     throw new UserError('A time cannot be longer than 24 hours.');
   }
   return timeMs;
+}
+
+export function parseSignedTimeText(text: string): number {
+  const timeText = normalizeNumericText(text);
+  const timeMs = parseTimeText(timeText.replace(/^[-+]/, ''));
+  return timeText.startsWith('-') ? -timeMs : timeMs;
 }
 
 /** `unit` is an optional suffix that the user may type, e.g. "dB". */
@@ -91,10 +102,24 @@ export function parseNumberInRange(
   return value;
 }
 
-export function parseName(text: string): string {
-  const name = text.trim();
-  if (name === '') {
-    throw new UserError('Enter a name.');
+/** Reads "128", "50%" or "full". */
+export function parseDmxLevel(text: string): number {
+  const levelText = normalizeNumericText(text);
+  if (levelText === 'full') {
+    return RANGES.dmxLevel.max;
   }
-  return name;
+  if (!levelText.endsWith('%')) {
+    return parseNumberInRange(text, RANGES.dmxLevel);
+  }
+  const percent = parseNumberInRange(text, PERCENT_RANGE, '%');
+  return Math.round((percent * RANGES.dmxLevel.max) / 100);
+}
+
+/** Removes spaces and leading zeros, and reads a keypad's commas as points. */
+export function normalizeHostText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/,/g, '.')
+    .replace(/\b0+(?=\d)/g, '');
 }

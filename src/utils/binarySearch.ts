@@ -1,0 +1,20 @@
+/**
+ * Index of the first item that satisfies `predicate`, or `items.length`.
+ * `predicate` must be false for a prefix of `items` and true for the rest.
+ */
+export function findFirstIndex<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (predicate(items[middleIndex])) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return lowIndex;
+}
