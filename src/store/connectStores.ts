@@ -1,0 +1,94 @@
+import pick from 'lodash/pick';
+import {shallow} from 'zustand/vanilla/shallow';
+import type {StoreApi} from 'zustand/vanilla';
+import type {Services} from '@/services';
+import type {PreferenceStorage} from '@/storage/preferenceStorage';
+import type {
+  AppLifecycle,
+  Engine,
+  ShowDocument,
+  ShowPosition,
+  Workspace,
+} from '@/types';
+import type {DocumentState} from './documentState';
+import type {EditorState} from './editorStore';
+import type {PlaybackState} from './playbackStore';
+
+interface ConnectOptions {
+  stores: {
+    document: StoreApi<DocumentState>;
+    editor: StoreApi<EditorState>;
+    playback: StoreApi<PlaybackState>;
+  };
+  engine: Engine;
+  services: Services;
+  lifecycle: AppLifecycle;
+  preferenceStorage: PreferenceStorage;
+}
+
+function pickPosition(position: ShowPosition): ShowPosition {
+  return pick(position, [
+    'sequenceId',
+    'standbyCueId',
+    'setlistId',
+    'setlistItemId',
+  ]);
+}
+
+/** Forwards document changes to the engine, the services and the editor. */
+export function connectDocumentStore(options: ConnectOptions): void {
+  const {stores, engine, services, lifecycle, preferenceStorage} = options;
+
+  function switchShow(show: ShowDocument | null): void {
+    engine.dispatch({type: 'close-show'});
+    services.setActive(show !== null);
+    lifecycle.setKeepAwake(show !== null);
+    if (show) {
+      const position = preferenceStorage.readPosition(show.show.id);
+      engine.dispatch({type: 'open-show', show, position});
+    }
+  }
+
+  function forwardChange(workspace: Workspace, previous?: Workspace): void {
+    const {openShow, devices, remoteBindings} = workspace;
+    if (
+      devices !== previous?.devices ||
+      remoteBindings !== previous.remoteBindings
+    ) {
+      services.setDevices(devices, remoteBindings);
+    }
+    if (openShow === previous?.openShow) {
+      return;
+    }
+    stores.editor.getState().syncWithShow(openShow);
+    if (openShow && openShow.show.id === previous?.openShow?.show.id) {
+      engine.dispatch({type: 'update-show', show: openShow});
+    } else {
+      switchShow(openShow);
+    }
+  }
+
+  forwardChange(stores.document.getState().workspace);
+  stores.document.subscribe((state, previousState) =>
+    forwardChange(state.workspace, previousState.workspace),
+  );
+}
+
+/** Persists the show position, and makes the editor follow setlist jumps. */
+export function connectPlaybackStore(options: ConnectOptions): void {
+  const {stores, preferenceStorage} = options;
+  stores.playback.subscribe((state, previousState) => {
+    const position = pickPosition(state.transport);
+    const previousPosition = pickPosition(previousState.transport);
+    const {openShow} = stores.document.getState().workspace;
+    if (!openShow || !position.sequenceId) {
+      return;
+    }
+    if (!shallow(position, previousPosition)) {
+      preferenceStorage.writePosition(openShow.show.id, position);
+    }
+    if (position.sequenceId !== previousPosition.sequenceId) {
+      stores.editor.getState().showSequence(position.sequenceId);
+    }
+  });
+}
