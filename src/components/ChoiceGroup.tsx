@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {reportFailure} from '@/hooks/notices';
+import {colors, radii, spacing, type GlyphName} from '@/theme';
+import type {Result} from '@/types';
+import {AppButton} from './AppButton';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: GlyphName;
+}
+
+interface ChoiceGroupProps<Value> {
+  label: string;
+  choices: ReadonlyArray<Choice<Value>>;
+  value: Value;
+  isIconOnly?: boolean;
+  onChange(value: NoInfer<Value>): Result<unknown> | void;
+}
+
+export function ChoiceGroup<Value extends string | null>({
+  label,
+  choices,
+  value,
+  isIconOnly,
+  onChange,
+}: ChoiceGroupProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {choices.map(choice => (
+        <AppButton
+          key={choice.value}
+          role="radio"
+          aria-checked={choice.value === value}
+          label={choice.label}
+          icon={choice.icon}
+          isIconOnly={isIconOnly}
+          variant={choice.value === value ? 'primary' : 'plain'}
+          style={styles.choice}
+          onPress={() => reportFailure(onChange(choice.value))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.control,
+    backgroundColor: colors.active,
+  },
+  choice: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md},
+});

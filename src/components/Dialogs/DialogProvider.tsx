@@ -1,0 +1,99 @@
+import uniqueId from 'lodash/uniqueId';
+import {startTransition, useMemo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {
+  DialogContext,
+  type DialogRequest,
+  type Dialogs,
+} from '@/hooks/useDialogs';
+import {useFrameLayout, type FrameKind} from '@/hooks/useFrameLayout';
+import {animation, colors, radii, sizes, spacing} from '@/theme';
+import {ConfirmDialog, MenuDialog, PromptDialog} from './StandardDialogs';
+
+interface DialogProviderProps {
+  frameKind: FrameKind;
+  children: ReactNode;
+}
+
+interface OpenDialog {
+  key: string;
+  request: DialogRequest;
+}
+
+function renderRequest(request: DialogRequest): ReactNode {
+  switch (request.type) {
+    case 'confirm':
+      return <ConfirmDialog {...request} />;
+    case 'menu':
+      return <MenuDialog {...request} />;
+    case 'prompt':
+      return <PromptDialog {...request} />;
+    case 'custom':
+      return request.content;
+  }
+}
+
+/** Hosts the app's one dialog. */
+export function DialogProvider({frameKind, children}: DialogProviderProps) {
+  const {top, bottom} = useFrameLayout(frameKind).contentBounds;
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      openDialog: request =>
+        startTransition(() => setDialog({key: uniqueId(), request})),
+      closeDialog: () => setDialog(null),
+    }),
+    [],
+  );
+  // A dialog closes only itself, never one that its submit handler has opened.
+  const scopedDialogs = useMemo<Dialogs>(
+    () => ({
+      ...dialogs,
+      closeDialog: () =>
+        setDialog(current => (current === dialog ? null : current)),
+    }),
+    [dialog, dialogs],
+  );
+
+  return (
+    <DialogContext value={dialogs}>
+      <View aria-hidden={dialog !== null} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+      {dialog && (
+        // A native modal would cover the transport bar and swallow pedal keys.
+        <Modal
+          isVisible
+          coverScreen={false}
+          animationIn="fadeIn"
+          animationInTiming={animation.fadeMs}
+          backdropTransitionInTiming={animation.fadeMs}
+          useNativeDriver
+          style={[styles.modal, {marginTop: top, marginBottom: bottom}]}
+          onBackdropPress={dialogs.closeDialog}
+          onBackButtonPress={dialogs.closeDialog}>
+          <View key={dialog.key} style={styles.card}>
+            <DialogContext value={scopedDialogs}>
+              {renderRequest(dialog.request)}
+            </DialogContext>
+          </View>
+        </Modal>
+      )}
+    </DialogContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {alignItems: 'center', paddingVertical: spacing.sm},
+  card: {
+    width: '100%',
+    maxWidth: sizes.dialog,
+    flexShrink: 1,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.badge,
+    backgroundColor: colors.row,
+  },
+});

@@ -1,0 +1,61 @@
+import {useContext, useRef} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {FocusedInputContext} from '@/components/FormScrollView';
+import {colors, MAX_FONT_SCALE, layoutStyles, textStyles} from '@/theme';
+import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+
+export type InputFieldProps = Omit<FieldFrameProps, 'children'> &
+  Omit<TextInputProps, 'style'>;
+
+export function AppTextInput({style, onBlur, ...inputProps}: TextInputProps) {
+  const inputRef = useRef<TextInput>(null);
+  const setFocusedInput = useContext(FocusedInputContext);
+  return (
+    <TextInput
+      ref={inputRef}
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      disableFullscreenUI
+      keyboardAppearance="dark"
+      returnKeyType="done"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textMuted}
+      style={[textStyles.input, layoutStyles.fieldBox, styles.input, style]}
+      onFocus={() => setFocusedInput(inputRef.current)}
+      onBlur={event => {
+        setFocusedInput(null);
+        onBlur?.(event);
+      }}
+      {...inputProps}
+    />
+  );
+}
+
+/** A labelled, controlled text input. */
+export function InputField({
+  label,
+  hint,
+  errorMessage,
+  style,
+  ...inputProps
+}: InputFieldProps) {
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      style={style}>
+      <AppTextInput
+        aria-label={label}
+        style={errorMessage ? styles.invalid : null}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {minWidth: 0, paddingVertical: 0, color: colors.text},
+  invalid: {borderColor: colors.failed},
+});

@@ -1,0 +1,72 @@
+import {useEffect, useRef, useState} from 'react';
+import type {Result} from '@/types';
+import {catchUserError} from '@/utils/errors';
+import {showErrorNotice} from './notices';
+import {useStableCallback} from './useStableCallback';
+
+/** Refuses `text` by returning a failed result or by throwing `UserError`. */
+export type CommitText = (text: string) => Result<unknown> | void;
+
+// At most one input has uncommitted text, because only one can have focus.
+let commitActiveDraft: (() => void) | null = null;
+
+/** A tap on a button does not blur a native input, so buttons call this first. */
+export function commitPendingDraft(): void {
+  commitActiveDraft?.();
+}
+
+/** Runs `action` and returns its refusal message, or null if it succeeded. */
+export function captureRefusal(
+  action: () => Result<unknown> | void,
+): string | null {
+  const outcome = catchUserError(action);
+  const result = outcome.ok ? outcome.value : outcome;
+  return result && !result.ok ? result.message : null;
+}
+
+/** Holds typed text until blur, submit or unmount, then commits it if it changed. */
+export function useDraftText(committedText: string, onCommit: CommitText) {
+  const [draftText, setDraftText] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState({committedText, message: ''});
+  // Blur and submit can both arrive before the next render.
+  const draftRef = useRef<string | null>(null);
+
+  const commitDraft = useStableCallback((): string | null => {
+    const text = draftRef.current;
+    if (text === null) {
+      return null;
+    }
+    draftRef.current = null;
+    commitActiveDraft = null;
+    const message =
+      text === committedText ? null : captureRefusal(() => onCommit(text));
+    setDraftText(null);
+    setRefusal({committedText, message: message ?? ''});
+    return message;
+  });
+
+  function changeDraft(text: string): void {
+    draftRef.current = text;
+    commitActiveDraft = commitDraft;
+    setDraftText(text);
+  }
+
+  useEffect(
+    () => () => {
+      const message = commitDraft();
+      if (message) {
+        showErrorNotice(message);
+      }
+    },
+    [commitDraft],
+  );
+
+  return {
+    text: draftText ?? committedText,
+    // A refusal no longer applies once the value has changed by other means.
+    errorMessage:
+      refusal.committedText === committedText ? refusal.message : '',
+    changeDraft,
+    commitDraft,
+  };
+}

@@ -1,0 +1,24 @@
+import {startTransition, useCallback, useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** `size` is null until the view that receives `onLayout` has been laid out. */
+export function useMeasuredSize() {
+  const [size, setSize] = useState<Size | null>(null);
+  const onLayout = useCallback((event: LayoutChangeEvent) => {
+    const {width, height} = event.nativeEvent.layout;
+    // A new size mounts or re-renders a whole pane, which must not delay a cue.
+    startTransition(() =>
+      setSize(current =>
+        current?.width === width && current.height === height
+          ? current
+          : {width, height},
+      ),
+    );
+  }, []);
+  return {size, onLayout};
+}
