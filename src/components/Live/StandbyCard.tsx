@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/AppText';
+import {BackToTopButton} from '@/components/Transport/StandbyReadout';
+import {useTransport} from '@/hooks/useApp';
+import {useTransportCue} from '@/hooks/useTransportCue';
+import {colors, layoutStyles, spacing} from '@/theme';
+import {LINE_HEIGHT_EM} from './liveFontSizes';
+
+export function StandbyCard({fontSize}: {fontSize: number}) {
+  const cue = useTransportCue('standbyCueId');
+  const isAtEnd = useTransport(transport => transport.isAtEnd);
+  const emptyText = isAtEnd ? 'No more cues' : 'No cue';
+  return (
+    <View
+      testID="standby"
+      style={[layoutStyles.row, styles.card, cue && styles.readyCard]}>
+      <View style={layoutStyles.fill}>
+        <AppText
+          variant="section"
+          tone={cue ? 'standby' : 'muted'}
+          style={styles.caption}>
+          Standby{cue && ` · Cue ${cue.number}`}
+        </AppText>
+        <AppText
+          variant="display"
+          tone={cue ? 'default' : 'muted'}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}}>
+          {cue ? cue.name : emptyText}
+        </AppText>
+      </View>
+      {cue?.notes ? (
+        <AppText tone="soft" numberOfLines={3} style={styles.notes}>
+          {cue.notes}
+        </AppText>
+      ) : null}
+      {isAtEnd && <BackToTopButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    borderRadius: 24,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  readyCard: {borderColor: colors.standby},
+  caption: {fontSize: 14},
+  notes: {maxWidth: '38%', fontSize: 22, textAlign: 'right'},
+});

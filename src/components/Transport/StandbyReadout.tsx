@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {AppButton} from '@/components/AppButton';
+import {AppText} from '@/components/AppText';
+import {useDispatch, useTransport} from '@/hooks/useApp';
+import {useTransportCue} from '@/hooks/useTransportCue';
+import {layoutStyles, spacing} from '@/theme';
+
+export function BackToTopButton() {
+  const dispatch = useDispatch();
+  return (
+    <AppButton
+      label="Back to top"
+      icon="chevrons-up"
+      onPress={() => dispatch({type: 'back-to-top'})}
+    />
+  );
+}
+
+export function StandbyReadout({isCompact}: {isCompact: boolean}) {
+  const cue = useTransportCue('standbyCueId');
+  const isAtEnd = useTransport(transport => transport.isAtEnd);
+  if (isAtEnd) {
+    return (
+      <View style={[layoutStyles.fill, styles.readout]}>
+        <BackToTopButton />
+      </View>
+    );
+  }
+  return (
+    <View testID="standby" style={[layoutStyles.fill, styles.readout]}>
+      <AppText variant="section" tone={cue ? 'standby' : 'muted'}>
+        Standby
+      </AppText>
+      <AppText
+        variant={isCompact ? 'row' : 'title'}
+        tone={cue ? 'default' : 'muted'}
+        numberOfLines={1}>
+        {cue ? `${cue.number} · ${cue.name}` : 'No cue'}
+      </AppText>
+      {cue?.notes ? (
+        <AppText
+          variant={isCompact ? 'detail' : 'body'}
+          tone="muted"
+          numberOfLines={1}>
+          {cue.notes}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {alignItems: 'flex-end', paddingRight: spacing.sm},
+});

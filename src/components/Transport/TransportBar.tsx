@@ -1,0 +1,137 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {AppIcon} from '@/components/AppIcon';
+import {AppText} from '@/components/AppText';
+import {useDispatch, useTransport} from '@/hooks/useApp';
+import {useFrameLayout} from '@/hooks/useFrameLayout';
+import {
+  colors,
+  layoutStyles,
+  spacing,
+  transportHeights,
+  type GlyphName,
+  type TransportSize,
+} from '@/theme';
+import {GoButton} from './GoButton';
+import {StandbyReadout} from './StandbyReadout';
+import {TimeReadouts} from './TimeReadouts';
+import {TouchDownTarget} from './TouchDownTarget';
+
+type ButtonCommand = 'panic' | 'stop' | 'play' | 'pause';
+
+interface TransportButtonProps {
+  command: ButtonCommand;
+  size: TransportSize;
+  isNarrow: boolean;
+}
+
+const NARROW_APP_WIDTH = 1000;
+const NARROW_SCALE = 0.8;
+const BUTTON_WIDTHS = {compact: 76, regular: 76, large: 132};
+const BUTTON_FACES: Record<ButtonCommand, {label: string; icon: GlyphName}> = {
+  panic: {label: 'Panic', icon: 'alert-octagon'},
+  stop: {label: 'Stop', icon: 'square'},
+  play: {label: 'Play', icon: 'play'},
+  pause: {label: 'Pause', icon: 'pause'},
+};
+
+function TransportButton({command, size, isNarrow}: TransportButtonProps) {
+  const dispatch = useDispatch();
+  const {label, icon} = BUTTON_FACES[command];
+  const tone = command === 'panic' ? 'failed' : 'default';
+  const isLarge = size === 'large';
+  const dimensions = {
+    width: BUTTON_WIDTHS[size] * (isNarrow ? NARROW_SCALE : 1),
+    height: transportHeights[size],
+  };
+  return (
+    <TouchDownTarget
+      label={label}
+      style={[styles.button, dimensions, command === 'panic' && styles.panic]}
+      onTouchDown={() => dispatch({type: command})}>
+      <AppIcon name={icon} tone={tone} size={isLarge ? 34 : 24} />
+      {size !== 'compact' && (
+        <AppText variant={isLarge ? 'heading' : 'detailStrong'} tone={tone}>
+          {label}
+        </AppText>
+      )}
+    </TouchDownTarget>
+  );
+}
+
+export const TransportBar = memo(function TransportBarView({
+  frameKind,
+}: {
+  frameKind: 'editor' | 'live';
+}) {
+  const frame = useFrameLayout(frameKind);
+  const isNarrow = useSafeAreaFrame().width < NARROW_APP_WIDTH;
+  const isRunning = useTransport(transport => transport.state === 'running');
+  const size = frame.transportSize;
+  const isCompact = isNarrow || size === 'compact';
+  const bounds = {
+    left: frame.contentBounds.left,
+    right: frame.contentBounds.right,
+    bottom: frame.transportBottom,
+    paddingHorizontal: frame.gutter,
+    paddingBottom: frame.gutter,
+  };
+  const editorGoStyle = isNarrow ? styles.narrowGo : styles.go;
+
+  return (
+    <View role="toolbar" aria-label="Transport" style={[styles.bar, bounds]}>
+      <TransportButton command="panic" size={size} isNarrow={isNarrow} />
+      <TransportButton command="stop" size={size} isNarrow={isNarrow} />
+      <TransportButton
+        command={isRunning ? 'pause' : 'play'}
+        size={size}
+        isNarrow={isNarrow}
+      />
+      {frameKind === 'editor' && (
+        <View style={[layoutStyles.fill, layoutStyles.row, styles.readouts]}>
+          <TimeReadouts fontSize={isCompact ? 19 : 28} />
+          <StandbyReadout isCompact={isCompact} />
+        </View>
+      )}
+      <GoButton
+        size={size}
+        style={[
+          styles.button,
+          {height: transportHeights[size]},
+          frameKind === 'live' ? styles.liveGo : editorGoStyle,
+        ]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    // Above the dialog backdrop, whose z-index is 2.
+    zIndex: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    backgroundColor: colors.page,
+  },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: 20,
+    backgroundColor: colors.active,
+  },
+  panic: {
+    marginRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.failed,
+    backgroundColor: colors.failedFill,
+  },
+  readouts: {paddingLeft: spacing.sm},
+  go: {width: 220},
+  narrowGo: {width: 172},
+  liveGo: {flex: 1, marginLeft: spacing.xl},
+});
