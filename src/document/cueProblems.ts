@@ -13,7 +13,7 @@ import {getDeviceIds, getDmxUniverse} from './cueReferences';
 import {findCue} from './cueSearch';
 import {getTargetDeviceKind, takesUniverse} from './devices';
 
-export interface CueEnvironment {
+interface CueEnvironment {
   devices: RecordMap<Device>;
   healthByDeviceId: RecordMap<DeviceHealth>;
   hasSound(fileUri: string): boolean;

@@ -37,7 +37,7 @@ export function toSnapshot(cue: Cue): Cue {
 }
 
 /** A curve keeps its own group, so two uses of a template send separately. */
-export function applyTemplate(cue: Cue, template: Template): Cue {
+function applyTemplate(cue: Cue, template: Template): Cue {
   const groupId = getOscDestination(cue)?.groupId ?? cue.id;
   const {payload, durationMs} = mergeOscDestination(template, {groupId});
   return mergeFields(cue, {payload, durationMs} as Partial<Cue>);

@@ -10,7 +10,7 @@ import {
 } from '@/document/defaults';
 import {getLastEndMs} from '@/document/showUpdates';
 
-export const SHOW_ID = 'show';
+const SHOW_ID = 'show';
 export const SEQUENCE_ID = 'sequence';
 export const TIMESTAMP = '2027-01-07T12:00:00.000Z';
 

@@ -11,7 +11,7 @@ import {
   formatCueLabel,
 } from './editFactories';
 
-export type CueLabelFields = Partial<
+type CueLabelFields = Partial<
   Pick<Cue, 'number' | 'name' | 'notes' | 'disarmed'>
 >;
 
