@@ -31,7 +31,7 @@ export function LibraryScreen() {
         <EmptyPanel
           icon="layers"
           title="No shows yet"
-          help="Build a show on a timeline, then run its sound and lights from this tablet.">
+          help="Build a show, then run its sound and lights from this tablet.">
           <AppButton
             label="Create a show"
             icon="plus"

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   },
   foldButton: {
     position: 'absolute',
+    left: 0,
     width: BRACKET_GUTTER_WIDTH,
     height: sizes.rowPitch,
     alignItems: 'center',

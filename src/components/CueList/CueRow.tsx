@@ -32,7 +32,17 @@ interface CueRowProps extends CueCaption {
 const TIME_COLUMNS = ['start', 'preWait', 'duration'] as const;
 
 export const CueRow = memo(function CueRowView(props: CueRowProps) {
-  const {cue, chainRole, columns, isReorderable, actions, ...caption} = props;
+  const {
+    cue: savedCue,
+    chainRole,
+    columns,
+    isReorderable,
+    actions,
+    ...caption
+  } = props;
+  const cue = useEditorStore(
+    state => state.previewCuesById?.get(savedCue.id) ?? savedCue,
+  );
   const status = usePlaybackStore(state => getCueStatus(state, cue.id));
   const runState = usePlaybackStore(state => state.runStateByCueId.get(cue.id));
   const isSelected = useEditorStore(state => state.selectedCueIds.has(cue.id));

@@ -127,8 +127,10 @@ function LaneTileView(props: LaneTileProps) {
       <Svg width={TILE_WIDTH_PX} height={height} style={styles.drawing}>
         <OptionalPath
           d={preWaitPath}
-          stroke={colors.outline}
-          strokeDasharray="2 4"
+          stroke={color}
+          strokeOpacity={0.7}
+          strokeWidth={2}
+          strokeDasharray="2 3"
         />
         <OptionalPath
           d={traceBlocks(timedCues)}
@@ -171,6 +173,6 @@ export const LaneTile = memo(
 );
 
 const styles = StyleSheet.create({
-  lane: {position: 'absolute', width: TILE_WIDTH_PX, pointerEvents: 'box-none'},
+  lane: {position: 'absolute', width: TILE_WIDTH_PX},
   drawing: {pointerEvents: 'none'},
 });

@@ -2,10 +2,11 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
+import {PressTarget} from '@/components/PressTarget';
 import {SharedTimeText} from '@/components/SharedTimeText';
 import {usePlayheadGesture} from '@/hooks/timeline/usePlayheadGesture';
 import type {TimeViewport} from '@/hooks/timeline/useTimeViewport';
-import {useTransport} from '@/hooks/useApp';
+import {useDispatch, useTransport} from '@/hooks/useApp';
 import {useSequenceId} from '@/hooks/useOpenShow';
 import {colors, radii, textStyles, toneStyles} from '@/theme';
 import {formatTenths} from '@/utils/timeText';
@@ -56,7 +57,16 @@ export const Playhead = memo(function PlayheadView(props: PlayheadProps) {
   const isCurrent = useTransport(
     transport => transport.sequenceId === sequenceId,
   );
-  return isCurrent && <DraggablePlayhead {...props} />;
+  const dispatch = useDispatch();
+  return isCurrent ? (
+    <DraggablePlayhead {...props} />
+  ) : (
+    <PressTarget
+      aria-label="Stand by this sequence"
+      style={styles.touchArea}
+      onPress={() => dispatch({type: 'open-sequence', sequenceId})}
+    />
+  );
 });
 
 const styles = StyleSheet.create({

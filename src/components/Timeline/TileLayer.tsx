@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     width: TILE_WIDTH_PX,
     height: '100%',
     transformOrigin: 'left',
-    pointerEvents: 'box-none',
   },
-  content: {position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none'},
+  content: {position: 'absolute', left: 0, right: 0},
 });

@@ -11,14 +11,14 @@ import {useTimelineViewport} from '@/hooks/timeline/useTimelineViewport';
 import {getTileKey, useVisibleTiles} from '@/hooks/timeline/useVisibleTiles';
 import {useMeasuredSize, type Size} from '@/hooks/useMeasuredSize';
 import {useSequence} from '@/hooks/useOpenShow';
-import {colors, layoutStyles, sizes} from '@/theme';
+import {colors, layoutStyles} from '@/theme';
 import {DraggedBlockView, DropOutlines} from './DragPreview';
 import {LaneTiles} from './LaneTiles';
 import {Playhead} from './Playhead';
 import {RULER_HEIGHT, RulerTile} from './RulerTile';
 import {VerticalScrollLayer} from './TileLayer';
 import {TimelineToolbar, TOOLBAR_HEIGHT} from './TimelineToolbar';
-import {AddTrackButton, TRACK_HEADER_WIDTH, TrackHeader} from './TrackHeaders';
+import {TRACK_HEADER_WIDTH, TrackHeaders} from './TrackHeaders';
 
 interface TimelinePanelProps {
   /** Height at the bottom of the panel that a sheet or bar covers. */
@@ -74,6 +74,15 @@ function TimelineCanvas({
           <GestureDetector gesture={gesture}>
             <View testID="tracks" collapsable={false} style={styles.tracks}>
               <VerticalScrollLayer viewport={viewport} height={layout.height}>
+                {bands.map(band => (
+                  <View
+                    key={band.track.id}
+                    style={[
+                      styles.separator,
+                      {top: band.top + band.height - 1},
+                    ]}
+                  />
+                ))}
                 <LaneTiles viewport={viewport} lanes={lanes} tiles={tiles} />
                 <DropOutlines viewport={viewport} lanes={lanes} tiles={tiles} />
                 <DraggedBlockView
@@ -86,16 +95,11 @@ function TimelineCanvas({
           </GestureDetector>
           <Playhead viewport={viewport} />
         </View>
-        <View style={[styles.tracks, styles.headers]}>
-          <VerticalScrollLayer
-            viewport={viewport}
-            height={layout.height + sizes.row}>
-            {bands.map(band => (
-              <TrackHeader key={band.track.id} {...band} />
-            ))}
-            <AddTrackButton top={layout.height} />
-          </VerticalScrollLayer>
-        </View>
+        <TrackHeaders
+          viewport={viewport}
+          bands={bands}
+          contentHeight={layout.height}
+        />
       </View>
     </>
   );
@@ -124,5 +128,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  headers: {pointerEvents: 'box-none'},
+  separator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
 });

@@ -1,7 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {AppButton} from '@/components/AppButton';
 import {AppText} from '@/components/AppText';
-import {useDispatch, useTransport} from '@/hooks/useApp';
+import {
+  useDispatch,
+  useDocumentStore,
+  useEditorStore,
+  useTransport,
+} from '@/hooks/useApp';
 import {useTransportCue} from '@/hooks/useTransportCue';
 import {layoutStyles, spacing} from '@/theme';
 
@@ -19,6 +24,12 @@ export function BackToTopButton() {
 export function StandbyReadout({isCompact}: {isCompact: boolean}) {
   const cue = useTransportCue('standbyCueId');
   const isAtEnd = useTransport(transport => transport.isAtEnd);
+  const sequenceId = useTransport(transport => transport.sequenceId);
+  const isOnScreen = useEditorStore(state => state.sequenceId === sequenceId);
+  const sequenceName = useDocumentStore(
+    state =>
+      sequenceId && state.workspace.openShow?.sequences[sequenceId]?.name,
+  );
   if (isAtEnd) {
     return (
       <View style={[layoutStyles.fill, styles.readout]}>
@@ -28,8 +39,11 @@ export function StandbyReadout({isCompact}: {isCompact: boolean}) {
   }
   return (
     <View testID="standby" style={[layoutStyles.fill, styles.readout]}>
-      <AppText variant="section" tone={cue ? 'standby' : 'muted'}>
-        Standby
+      <AppText
+        variant="section"
+        tone={cue ? 'standby' : 'muted'}
+        numberOfLines={1}>
+        Standby{!isOnScreen && sequenceName && ` in ${sequenceName}`}
       </AppText>
       <AppText
         variant={isCompact ? 'row' : 'title'}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
-import {useDispatch, useTransport} from '@/hooks/useApp';
+import {useApp, useDispatch, useTransport} from '@/hooks/useApp';
 import {useFrameLayout} from '@/hooks/useFrameLayout';
 import {
   colors,
@@ -38,6 +38,7 @@ const BUTTON_FACES: Record<ButtonCommand, {label: string; icon: GlyphName}> = {
 
 function TransportButton({command, size, isNarrow}: TransportButtonProps) {
   const dispatch = useDispatch();
+  const editorStore = useApp().stores.editor;
   const {label, icon} = BUTTON_FACES[command];
   const tone = command === 'panic' ? 'failed' : 'default';
   const isLarge = size === 'large';
@@ -45,11 +46,20 @@ function TransportButton({command, size, isNarrow}: TransportButtonProps) {
     width: BUTTON_WIDTHS[size] * (isNarrow ? NARROW_SCALE : 1),
     height: transportHeights[size],
   };
+  function sendCommand(): void {
+    const {sequenceId} = editorStore.getState();
+    // Play means the sequence on screen, which can have been opened during a run.
+    if (command === 'play' && size !== 'large' && sequenceId) {
+      dispatch({type: 'open-sequence', sequenceId});
+    }
+    dispatch({type: command});
+  }
+
   return (
     <TouchDownTarget
       label={label}
       style={[styles.button, dimensions, command === 'panic' && styles.panic]}
-      onTouchDown={() => dispatch({type: command})}>
+      onTouchDown={sendCommand}>
       <AppIcon name={icon} tone={tone} size={isLarge ? 34 : 24} />
       {size !== 'compact' && (
         <AppText variant={isLarge ? 'heading' : 'detailStrong'} tone={tone}>

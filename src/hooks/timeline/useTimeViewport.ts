@@ -19,8 +19,8 @@ export type TimeViewport = ReturnType<typeof useTimeViewport>;
 export const DEFAULT_SPAN_MS = 45_000;
 const MAX_PX_PER_MS = 20;
 /** Leaves room for an instant cue at time 0. */
-const START_MARGIN_PX = 16;
-const END_MARGIN_PX = 48;
+export const START_MARGIN_PX = 16;
+const END_MARGIN_PX = 32;
 const MIN_FITTED_SPAN_MS = 1000;
 /** A revealed time is put at this fraction of the width. */
 const REVEAL_POSITION = 0.2;

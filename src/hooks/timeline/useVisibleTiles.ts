@@ -3,7 +3,7 @@ import {startTransition, useCallback, useMemo, useState} from 'react';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {TimeTile} from '@/types/timeline';
-import type {TimeViewport} from './useTimeViewport';
+import {START_MARGIN_PX, type TimeViewport} from './useTimeViewport';
 
 interface TileWindow {
   pxPerMs: number;
@@ -87,10 +87,11 @@ export function useVisibleTiles(viewport: TimeViewport, height: number) {
 
   return useMemo(() => {
     const tileMs = TILE_WIDTH_PX / tileWindow.pxPerMs;
+    const originMs = -START_MARGIN_PX / tileWindow.pxPerMs;
     const tiles = range(tileWindow.firstIndex, tileWindow.lastIndex + 1).map(
       (tileIndex): TimeTile => ({
-        startMs: tileIndex * tileMs,
-        endMs: (tileIndex + 1) * tileMs,
+        startMs: originMs + tileIndex * tileMs,
+        endMs: originMs + (tileIndex + 1) * tileMs,
         pxPerMs: tileWindow.pxPerMs,
       }),
     );

@@ -69,7 +69,7 @@ export function listGridTicks(tile: TimeTile, tempo: Tempo | null): GridTick[] {
   const originMs = tempo?.firstBeatMs ?? 0;
   const formatTick = stepMs < 1000 ? formatExactClock : formatElapsed;
   return range(
-    Math.ceil((tile.startMs - originMs) / stepMs),
+    Math.ceil((Math.max(0, tile.startMs) - originMs) / stepMs),
     Math.ceil((tile.endMs - originMs) / stepMs),
   ).map(tickIndex => {
     const timeMs = originMs + tickIndex * stepMs;
