@@ -8,9 +8,14 @@ import type {
 import {createCuePlayer} from './cuePlayer';
 import type {CuePlayerOptions} from './cuePlayer';
 import {createDeadlineTimer} from './deadlineTimer';
+import {prepareDmxCues} from './dmx/layers';
 import {createUpdateTracker} from './snapshot';
 import {applyTransportCommand} from './transport/commands';
-import {findUpcomingClips, findUpcomingSounds} from './transport/lookahead';
+import {
+  findUpcomingClips,
+  findUpcomingRows,
+  findUpcomingSounds,
+} from './transport/lookahead';
 import {resolveOpeningPosition} from './transport/position';
 import {
   getNextEndAtMs,
@@ -70,11 +75,12 @@ export function createEngine(options: EngineOptions): Engine {
       runDueEvents(session, nowMs);
       player.audio.setUpcomingSounds(findUpcomingSounds(session));
       player.audio.updateVoices();
+      prepareDmxCues(findUpcomingRows(session));
       player.setOutputRate(getOutputRateHz(session), nowMs);
     }
     // A show that has only been opened sends nothing, not even a preload.
     videoPreloader.preloadClips(
-      session && session.phase !== 'stopped'
+      session && (session.phase !== 'stopped' || session.entry !== null)
         ? findUpcomingClips(session)
         : new Map(),
     );

@@ -2,14 +2,22 @@ import {getDmxUniverse} from '@/document/cueReferences';
 import {createRunningAnchor} from '@/engine/anchors';
 import type {ActiveCue} from '@/engine/types';
 import type {FiredCue, OutputRouter} from '@/types';
-import {ALL_CHANNELS_OFF, defineFadeLayer} from './layers';
+import {readAnchor} from '@/utils/clock';
+import {defineFadeLayer} from './layers';
 import type {LayerDefinition} from './layers';
-import {createUniverseMixer} from './universeMixer';
+import {
+  createChannelMask,
+  createUniverseWords,
+  omitChannels,
+  packUniverse,
+} from './packedLevels';
+import {createUniverseMixer, hasLayerEnded} from './universeMixer';
 import type {LayerOwner, UniverseMixer} from './universeMixer';
 
 const NO_FIRED_CUES: readonly FiredCue[] = [];
+const ALL_CHANNELS_OFF = packUniverse(createUniverseWords());
 
-export type LevelsByUniverse = ReadonlyMap<number, Uint8Array>;
+export type LevelsByUniverse = ReadonlyMap<number, Int32Array>;
 
 export interface ReplayedLayer {
   definition: LayerDefinition;
@@ -24,6 +32,31 @@ export interface DmxRestore {
   excludedLayers: readonly LayerDefinition[];
   /** In start order. */
   replayedLayers: readonly ReplayedLayer[];
+}
+
+/**
+ * The layers that must be replayed on their clocks: curves, and fades that are
+ * running at `nowMs` or when another such fade starts. Of the rest, only the
+ * result matters.
+ */
+function findTimedLayers(
+  layers: readonly ReplayedLayer[],
+  nowMs: number,
+): Set<ReplayedLayer> {
+  const timedLayers = new Set<ReplayedLayer>();
+  let readAtMs = nowMs;
+  for (const layer of [...layers].reverse()) {
+    const {definition, owner, startAtMs} = layer;
+    if (!definition.isFade) {
+      timedLayers.add(layer);
+    } else if (
+      !hasLayerEnded(definition, readAnchor(owner.elapsed, readAtMs))
+    ) {
+      timedLayers.add(layer);
+      readAtMs = startAtMs;
+    }
+  }
+  return timedLayers;
 }
 
 /** Keeps a mixer for each universe in use, and sends their frames. */
@@ -53,19 +86,28 @@ export function createDmxOutput(outputs: OutputRouter) {
     universe: number,
     {entryLevels, excludedLayers}: DmxRestore,
   ): void {
-    const excludedIndexes = new Set(
+    const excludedMask = createChannelMask(
       excludedLayers
         .filter(layer => layer.universe === universe)
-        .flatMap(layer => layer.target.channelIndexes),
+        .flatMap(layer => layer.target),
     );
-    const channelIndexes = ALL_CHANNELS_OFF.channelIndexes.filter(
-      index => !excludedIndexes.has(index),
+    const levels = packUniverse(
+      entryLevels.get(universe) ?? createUniverseWords(),
     );
-    const levels = entryLevels.get(universe) ?? ALL_CHANNELS_OFF.levels;
-    getMixer(universe).setLevels({
-      channelIndexes,
-      levels: channelIndexes.map(index => levels[index]),
-    });
+    getMixer(universe).setLevels(omitChannels(levels, excludedMask));
+  }
+
+  function replayLayers(layers: readonly ReplayedLayer[], nowMs: number): void {
+    const timedLayers = findTimedLayers(layers, nowMs);
+    for (const layer of layers) {
+      const {definition, owner, startAtMs} = layer;
+      const mixer = getMixer(definition.universe);
+      if (timedLayers.has(layer)) {
+        mixer.addLayer(definition, owner, startAtMs);
+      } else if (!definition.isTemporary) {
+        mixer.setLevels(definition.target);
+      }
+    }
   }
 
   return {
@@ -106,13 +148,11 @@ export function createDmxOutput(outputs: OutputRouter) {
       });
     },
 
-    restoreLevels(restore: DmxRestore): void {
+    restoreLevels(restore: DmxRestore, nowMs: number): void {
       mixerByUniverse.forEach((_mixer, universe) =>
         resetToEntryLevels(universe, restore),
       );
-      for (const {definition, owner, startAtMs} of restore.replayedLayers) {
-        getMixer(definition.universe).addLayer(definition, owner, startAtMs);
-      }
+      replayLayers(restore.replayedLayers, nowMs);
       mixerByUniverse.forEach((_mixer, universe) => markChanged(universe));
     },
 
@@ -120,7 +160,7 @@ export function createDmxOutput(outputs: OutputRouter) {
       return new Map(
         [...mixerByUniverse].map(([universe, mixer]) => [
           universe,
-          mixer.getFinalLevels(),
+          mixer.getFinalWords(),
         ]),
       );
     },

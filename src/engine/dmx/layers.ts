@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
-import {DMX_CHANNEL_COUNT, RANGES} from '@/config/limits';
+import {RANGES} from '@/config/limits';
 import {sampleCurve} from '@/document/curves/sampleCurve';
 import type {
   Cue,
@@ -9,19 +8,15 @@ import type {
   DmxPayload,
   ShowDocument,
 } from '@/types';
-
-/** Parallel arrays. A channel index is the channel number minus 1. */
-export interface ChannelLevels {
-  channelIndexes: readonly number[];
-  levels: readonly number[];
-}
+import {packLevels} from './packedLevels';
+import type {PackedLevels} from './packedLevels';
 
 /** What one cue does to one universe over time. */
 export interface LayerDefinition {
   universe: number;
-  target: ChannelLevels;
-  /** Whether progress 0 means the live level; otherwise it means level 0. */
-  startsFromLiveLevel: boolean;
+  target: PackedLevels;
+  /** A fade runs from the live levels to `target`. A curve moves between 0 and `target`. */
+  isFade: boolean;
   /** The layer leaves the levels beneath it intact, and uncovers them when it ends. */
   isTemporary: boolean;
   /** Elapsed time after which the layer ends. */
@@ -30,36 +25,33 @@ export interface LayerDefinition {
   getProgress(elapsedMs: number): number;
 }
 
-export const ALL_CHANNELS_OFF: ChannelLevels = {
-  channelIndexes: range(DMX_CHANNEL_COUNT),
-  levels: range(DMX_CHANNEL_COUNT).fill(0),
-};
+const packedLevelsCache = new WeakMap<DmxPayload, PackedLevels>();
 
-const channelLevelsCache = new WeakMap<DmxPayload, ChannelLevels>();
-
-function getChannelLevels(payload: DmxPayload): ChannelLevels {
-  let channelLevels = channelLevelsCache.get(payload);
-  if (!channelLevels) {
-    channelLevels = {
-      channelIndexes: Object.keys(payload.channels).map(
-        channel => Number(channel) - 1,
-      ),
-      levels: Object.values(payload.channels),
-    };
-    channelLevelsCache.set(payload, channelLevels);
+function getPackedLevels(payload: DmxPayload): PackedLevels {
+  let packedLevels = packedLevelsCache.get(payload);
+  if (!packedLevels) {
+    packedLevels = packLevels(payload.channels);
+    packedLevelsCache.set(payload, packedLevels);
   }
-  return channelLevels;
+  return packedLevels;
+}
+
+/** Packs the levels of `cues` before they are due. */
+export function prepareDmxCues(cues: readonly Cue[]): void {
+  cues
+    .filter(cue => cue.kind === 'dmx')
+    .forEach(cue => getPackedLevels(cue.payload));
 }
 
 export function defineFadeLayer(
   universe: number,
-  target: ChannelLevels,
+  target: PackedLevels,
   fadeMs: number,
 ): LayerDefinition {
   return {
     universe,
     target,
-    startsFromLiveLevel: true,
+    isFade: true,
     isTemporary: false,
     durationMs: fadeMs,
     getProgress: elapsedMs =>
@@ -74,8 +66,8 @@ function defineCurveLayer(
 ): LayerDefinition {
   return {
     universe,
-    target: {channelIndexes: [channel - 1], levels: [RANGES.dmxLevel.max]},
-    startsFromLiveLevel: false,
+    target: packLevels({[channel]: RANGES.dmxLevel.max}),
+    isFade: false,
     isTemporary: false,
     durationMs,
     getProgress(elapsedMs) {
@@ -96,7 +88,7 @@ export function defineCueLayer(
     const {universe, fadeMs, releaseAtEnd} = cue.payload;
     const fade = defineFadeLayer(
       universe,
-      getChannelLevels(cue.payload),
+      getPackedLevels(cue.payload),
       fadeMs,
     );
     return releaseAtEnd

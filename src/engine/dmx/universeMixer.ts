@@ -1,101 +1,91 @@
-import {DMX_CHANNEL_COUNT} from '@/config/limits';
 import {TIME_EPSILON_MS} from '@/engine/anchors';
 import type {TimeAnchor} from '@/types';
 import {readAnchor} from '@/utils/clock';
-import type {ChannelLevels, LayerDefinition} from './layers';
+import type {LayerDefinition} from './layers';
+import {
+  createChannelMask,
+  createPackedRamp,
+  createUniverseWords,
+  omitChannels,
+  writeLevels,
+  writeRamp,
+} from './packedLevels';
+import type {PackedLevels, PackedRamp} from './packedLevels';
 
-// Levels are mixed in 16.16 fixed point: an interpreter may box each float.
-const FIXED_POINT_ONE = 0x10000;
-const FIXED_POINT_HALF = 0x8000;
-const ZERO_LEVELS = new Uint8Array(DMX_CHANNEL_COUNT);
+const ZERO_WORDS = createUniverseWords();
 
 export interface LayerOwner {
   readonly elapsed: TimeAnchor;
-}
-
-interface ChannelRamp {
-  channelIndex: number;
-  /** Fixed point, plus one half so that truncation rounds to nearest. */
-  start: number;
-  delta: number;
 }
 
 interface Layer {
   definition: LayerDefinition;
   owner: LayerOwner;
   /** Only the channels that no later cue has taken. */
-  ramps: readonly ChannelRamp[];
+  ramp: PackedRamp;
 }
 
 export type UniverseMixer = ReturnType<typeof createUniverseMixer>;
 
-function writeLayer(output: Uint8Array, layer: Layer, elapsedMs: number): void {
-  const {ramps, definition} = layer;
-  const progress = Math.round(
-    definition.getProgress(elapsedMs) * FIXED_POINT_ONE,
-  );
-  for (let index = ramps.length - 1; index >= 0; index--) {
-    const ramp = ramps[index];
-    output[ramp.channelIndex] = (ramp.start + ramp.delta * progress) >> 16;
-  }
+export function hasLayerEnded(
+  definition: LayerDefinition,
+  elapsedMs: number,
+): boolean {
+  return elapsedMs + TIME_EPSILON_MS >= definition.durationMs;
+}
+
+function writeLayer(output: Int32Array, layer: Layer, elapsedMs: number): void {
+  writeRamp(output, layer.ramp, layer.definition.getProgress(elapsedMs));
 }
 
 function isInstantChange(definition: LayerDefinition): boolean {
   return (
-    !definition.isTemporary &&
-    definition.durationMs === 0 &&
-    definition.getProgress(0) === 1
+    definition.isFade && !definition.isTemporary && definition.durationMs === 0
   );
 }
 
 /** The levels of one universe: held levels, overlaid by each active layer in start order. */
 export function createUniverseMixer() {
-  const heldLevels = new Uint8Array(DMX_CHANNEL_COUNT);
-  const frame = new Uint8Array(DMX_CHANNEL_COUNT);
+  const heldWords = createUniverseWords();
+  const frameWords = createUniverseWords();
+  const frame = new Uint8Array(frameWords.buffer);
   let layers: readonly Layer[] = [];
 
   function removeLayer(layer: Layer, elapsedMs: number): void {
     if (!layer.definition.isTemporary) {
-      writeLayer(heldLevels, layer, elapsedMs);
+      writeLayer(heldWords, layer, elapsedMs);
     }
     layers = layers.filter(other => other !== layer);
   }
 
-  function removeChannelsFromLayers(channelIndexes: readonly number[]): void {
-    if (layers.length === 0) {
-      return;
+  function removeChannelsFromLayers(channels: PackedLevels): void {
+    if (layers.length > 0) {
+      const channelMask = createChannelMask(channels);
+      layers = layers
+        .map(layer => ({...layer, ramp: omitChannels(layer.ramp, channelMask)}))
+        .filter(layer => layer.ramp.length > 0);
     }
-    const removedIndexes = new Set(channelIndexes);
-    for (const layer of layers) {
-      layer.ramps = layer.ramps.filter(
-        ramp => !removedIndexes.has(ramp.channelIndex),
-      );
-    }
-    layers = layers.filter(layer => layer.ramps.length > 0);
   }
 
-  /** The next call overwrites the returned array. */
+  /** Also removes the layers that have ended. The next call overwrites the returned array. */
   function renderFrame(atMs: number): Uint8Array {
-    frame.set(heldLevels);
+    frameWords.set(heldWords);
     for (const layer of layers) {
       const elapsedMs = readAnchor(layer.owner.elapsed, atMs);
-      const hasEnded =
-        elapsedMs + TIME_EPSILON_MS >= layer.definition.durationMs;
+      const hasEnded = hasLayerEnded(layer.definition, elapsedMs);
       if (hasEnded) {
         removeLayer(layer, elapsedMs);
       }
       if (!hasEnded || !layer.definition.isTemporary) {
-        writeLayer(frame, layer, elapsedMs);
+        writeLayer(frameWords, layer, elapsedMs);
       }
     }
     return frame;
   }
 
-  function setLevels({channelIndexes, levels}: ChannelLevels): void {
-    removeChannelsFromLayers(channelIndexes);
-    for (let index = 0; index < channelIndexes.length; index++) {
-      heldLevels[channelIndexes[index]] = levels[index];
-    }
+  function setLevels(levels: PackedLevels): void {
+    removeChannelsFromLayers(levels);
+    writeLevels(heldWords, levels);
   }
 
   function addLayer(
@@ -103,24 +93,17 @@ export function createUniverseMixer() {
     owner: LayerOwner,
     startAtMs: number,
   ): void {
+    const {target, isFade, isTemporary} = definition;
     if (isInstantChange(definition)) {
-      setLevels(definition.target);
+      setLevels(target);
       return;
     }
-    const {channelIndexes, levels} = definition.target;
-    const liveLevels = renderFrame(startAtMs);
-    const startLevels = definition.startsFromLiveLevel
-      ? liveLevels
-      : ZERO_LEVELS;
-    const ramps = channelIndexes.map((channelIndex, index) => ({
-      channelIndex,
-      start: startLevels[channelIndex] * FIXED_POINT_ONE + FIXED_POINT_HALF,
-      delta: levels[index] - startLevels[channelIndex],
-    }));
-    if (!definition.isTemporary) {
-      removeChannelsFromLayers(channelIndexes);
+    renderFrame(startAtMs);
+    const ramp = createPackedRamp(isFade ? frameWords : ZERO_WORDS, target);
+    if (!isTemporary) {
+      removeChannelsFromLayers(target);
     }
-    layers = [...layers, {definition, owner, ramps}];
+    layers = [...layers, {definition, owner, ramp}];
   }
 
   /** Holds or releases the layer of `owner`. Returns false if it has none. */
@@ -133,15 +116,15 @@ export function createUniverseMixer() {
   }
 
   /** The levels that will be held once every layer has ended. */
-  function getFinalLevels(): Uint8Array {
-    const finalLevels = heldLevels.slice();
+  function getFinalWords(): Int32Array {
+    const finalWords = heldWords.slice();
     for (const layer of layers) {
       if (!layer.definition.isTemporary) {
-        writeLayer(finalLevels, layer, layer.definition.durationMs);
+        writeLayer(finalWords, layer, layer.definition.durationMs);
       }
     }
-    return finalLevels;
+    return finalWords;
   }
 
-  return {renderFrame, setLevels, addLayer, endLayer, getFinalLevels};
+  return {renderFrame, setLevels, addLayer, endLayer, getFinalWords};
 }

@@ -20,6 +20,7 @@ import type {Session} from './session';
 
 /** Bounds the open voices: this many scheduled cues are prepared, and as many from standby on. */
 const LOOKAHEAD_CUE_COUNT = 8;
+const LOOKAHEAD_ROW_COUNT = 32;
 
 /** Rows that fire on `playhead`, which is frozen for those that wait for a GO. */
 interface RowRange {
@@ -98,6 +99,10 @@ function getPendingRanges(session: Session): RowRange[] {
   );
 }
 
+function getUpcomingRanges(session: Session): RowRange[] {
+  return [...getPendingRanges(session), getUnstartedRange(session)];
+}
+
 function findNextSounds(
   show: ShowDocument,
   ranges: readonly RowRange[],
@@ -172,10 +177,17 @@ function isStartedUnderPlay(session: Session, cueId: Id): boolean {
   );
 }
 
+/** The next rows of each running chain, and from standby on. */
+export function findUpcomingRows(session: Session): Cue[] {
+  return getUpcomingRanges(session).flatMap(({cues, firstIndex}) =>
+    cues.slice(firstIndex, firstIndex + LOOKAHEAD_ROW_COUNT),
+  );
+}
+
 /** The next clip that each video player will be asked to play. */
 export function findUpcomingClips(session: Session): Map<Id, Cue<'video'>> {
   const cueByPlayerId = new Map<Id, Cue<'video'>>();
-  const cues = [...getPendingRanges(session), getUnstartedRange(session)]
+  const cues = getUpcomingRanges(session)
     .flatMap(range => findNextCues(session.show, range, 'video'))
     .filter(cue => cue.kind === 'video');
   for (const cue of cues.reverse()) {

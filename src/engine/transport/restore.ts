@@ -3,8 +3,9 @@ import {getDmxUniverse} from '@/document/cueReferences';
 import {createFrozenAnchor, createRunningAnchor} from '@/engine/anchors';
 import type {ReplayedLayer} from '@/engine/dmx/dmxOutput';
 import {defineCueLayer} from '@/engine/dmx/layers';
-import {findRowIndex, isCueEnabled} from '@/engine/showQueries';
-import type {Cue, Id} from '@/types';
+import type {LayerDefinition} from '@/engine/dmx/layers';
+import {findRowIndex, getCues, isCueEnabled} from '@/engine/showQueries';
+import type {Cue, Id, ShowDocument} from '@/types';
 import {selectResentCues} from './restoreSelection';
 import {cancelCues, removeRun, sortRunningCues, startCue} from './runs';
 import {findRun, getActiveCues} from './session';
@@ -47,6 +48,16 @@ function isTimedLighting(cue: Cue): boolean {
     : getDmxUniverse(cue) !== null;
 }
 
+/** From every sequence, since the entry levels can include those of an earlier one. */
+function getExcludedLayers(show: ShowDocument): LayerDefinition[] {
+  return Object.values(show.tracks)
+    .filter(track => track.skipRestore)
+    .flatMap(track =>
+      getCues(show, track.sequenceId).filter(cue => cue.trackId === track.id),
+    )
+    .flatMap(cue => defineCueLayer(show, cue) ?? []);
+}
+
 /** Replays `earlierCues` through the mixers, on a clock that reads `positionMs` at `nowMs`. */
 function restoreDmx(
   session: Session,
@@ -72,13 +83,14 @@ function restoreDmx(
       });
     }
   }
-  session.player.dmx.restoreLevels({
-    entryLevels: session.entry?.levels ?? new Map(),
-    excludedLayers: getActiveCues(session)
-      .filter(cue => show.tracks[cue.trackId].skipRestore)
-      .flatMap(cue => defineCueLayer(show, cue) ?? []),
-    replayedLayers,
-  });
+  session.player.dmx.restoreLevels(
+    {
+      entryLevels: session.entry?.levels ?? new Map(),
+      excludedLayers: getExcludedLayers(show),
+      replayedLayers,
+    },
+    nowMs,
+  );
 }
 
 interface RestorePoint {

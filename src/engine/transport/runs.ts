@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import takeWhile from 'lodash/takeWhile';
 import {getChainIndex} from '@/document/chains';
 import type {Chain} from '@/document/chains';
 import {createRunningAnchor, getDeadlineMs} from '@/engine/anchors';
@@ -55,12 +56,12 @@ export function startRunsAcross(
   positionMs: number,
 ): ChainRun[] {
   const cues = getActiveCues(session);
-  return getChainIndex(cues)
-    .chains.filter(
-      chain =>
-        chain.goPointMs < positionMs &&
-        positionMs <= chain.endMs &&
-        !session.runByChain.has(chain),
+  return takeWhile(
+    getChainIndex(cues).chains,
+    chain => chain.goPointMs < positionMs,
+  )
+    .filter(
+      chain => positionMs <= chain.endMs && !session.runByChain.has(chain),
     )
     .map(chain =>
       startRun(

@@ -116,7 +116,9 @@ function startFromPosition(
   session.lastGoCueId = null;
 
   const joinedRuns = startRunsAcross(session, playhead, positionMs);
-  const skippedCues = cues.filter(cue => cue.startMs < positionMs);
+  const skippedCues = cues
+    .slice(0, nextHeadIndex)
+    .filter(cue => cue.startMs < positionMs);
   restoreStage(
     session,
     {positionMs, skippedCues, joinedRuns: new Set(joinedRuns)},
