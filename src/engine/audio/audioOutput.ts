@@ -1,5 +1,3 @@
-import maxBy from 'lodash/maxBy';
-import {createCountdown} from '@/engine/anchors';
 import {createDeadlineTimer} from '@/engine/deadlineTimer';
 import type {ActiveCue} from '@/engine/types';
 import type {
@@ -8,10 +6,16 @@ import type {
   Clock,
   OutputRouter,
   Scheduler,
-  TransportSnapshot,
 } from '@/types';
-import {readAnchor} from '@/utils/clock';
-import {convertDbToGain, createRamp, multiplyEnvelopes} from './envelope';
+import {
+  applyFadeCue,
+  createActiveSound,
+  getMusicRemaining,
+  MIN_REJOIN_LEAD_MS,
+  moveJoinPoint,
+} from './activeSound';
+import type {ActiveSound} from './activeSound';
+import {createRamp, multiplyEnvelopes} from './envelope';
 import {
   createSoundPlayback,
   createVoiceRequests,
@@ -22,21 +26,12 @@ import {createVoicePool, START_LEAD_MS} from './voicePool';
 import type {VoiceRequest, VoiceStatus} from './voicePool';
 
 const MAX_ACTIVE_SOUND_COUNT = 32;
-const MIN_REJOIN_LEAD_MS = 50;
 
 interface AudioOutputOptions {
   clock: Clock;
   scheduler: Scheduler;
   outputs: OutputRouter;
   audio: AudioDriver;
-}
-
-interface Sound extends SoundPlayback<ActiveCue<'audio'>> {
-  phase: 'opening' | 'started' | 'failed';
-  /** `timing.endMs` before any fade cue lowered it. */
-  scheduledEndMs: number;
-  /** How far ahead the next voice is opened after a late one. It doubles on each attempt. */
-  rejoinLeadMs: number;
 }
 
 /** A voice that is fading out after its cue was stopped. */
@@ -52,7 +47,7 @@ export function createAudioOutput({
   outputs,
   audio,
 }: AudioOutputOptions) {
-  const soundByCue = new Map<ActiveCue, Sound>();
+  const soundByCue = new Map<ActiveCue, ActiveSound>();
   const pool = createVoicePool({audio, onVoiceSettled: updateVoices});
   const timer = createDeadlineTimer({
     schedule: scheduler.scheduleAt,
@@ -67,17 +62,25 @@ export function createAudioOutput({
     return createVoiceRequests(sound, pool.getFileDurationMs(fileUri), nowMs);
   }
 
-  function getPlayableSounds(): Sound[] {
+  function getPlayableSounds(): ActiveSound[] {
     return [...soundByCue.values()].filter(sound => sound.phase !== 'failed');
   }
 
-  function failSound(sound: Sound, message: string): void {
+  function failSound(sound: ActiveSound, message: string): void {
     sound.phase = 'failed';
     outputs.logCueResult(sound.timing, {ok: false, message});
   }
 
+  function markSoundStarted(sound: ActiveSound): void {
+    sound.rejoinLeadMs = MIN_REJOIN_LEAD_MS;
+    if (sound.phase === 'opening') {
+      sound.phase = 'started';
+      outputs.logCueResult(sound.timing, {ok: true, message: 'Playing.'});
+    }
+  }
+
   function applyVoiceStatus(
-    sound: Sound,
+    sound: ActiveSound,
     status: VoiceStatus | undefined,
     nowMs: number,
   ): void {
@@ -92,15 +95,10 @@ export function createAudioOutput({
     } else if (status?.phase === 'failed') {
       failSound(sound, `The sound could not be played: ${status.message}`);
     } else if (status?.phase === 'late') {
-      sound.joinMs =
-        readAnchor(sound.timing.elapsed, nowMs) + sound.rejoinLeadMs;
+      moveJoinPoint(sound, nowMs + sound.rejoinLeadMs);
       sound.rejoinLeadMs *= 2;
     } else if (status?.phase === 'started') {
-      sound.rejoinLeadMs = MIN_REJOIN_LEAD_MS;
-      if (sound.phase === 'opening') {
-        sound.phase = 'started';
-        outputs.logCueResult(sound.timing, {ok: true, message: 'Playing.'});
-      }
+      markSoundStarted(sound);
     }
   }
 
@@ -142,11 +140,6 @@ export function createAudioOutput({
     }
   }
 
-  /** Makes `sound` request a new voice at its present position. */
-  function moveJoinPoint(sound: Sound, nowMs: number): void {
-    sound.joinMs = readAnchor(sound.timing.elapsed, nowMs);
-  }
-
   function handleInterruption(phase: 'began' | 'ended'): void {
     const sounds = getPlayableSounds().filter(
       ({timing}) => timing.elapsed.rate !== 0,
@@ -166,12 +159,7 @@ export function createAudioOutput({
   }
 
   function startSound(activeCue: ActiveCue<'audio'>): void {
-    const sound: Sound = {
-      ...createSoundPlayback(activeCue),
-      phase: 'opening',
-      scheduledEndMs: activeCue.endMs,
-      rejoinLeadMs: MIN_REJOIN_LEAD_MS,
-    };
+    const sound = createActiveSound(activeCue);
     // The sound takes over the voice that was opened for it.
     upcomingSounds = upcomingSounds.filter(
       ({timing}) => timing.cue.id !== activeCue.cue.id,
@@ -187,27 +175,12 @@ export function createAudioOutput({
     }
   }
 
-  function startFade(
-    fadeCue: ActiveCue<'audio'>,
-    {targetCueId, stop}: AudioFade,
-  ): void {
-    const {durationMs, payload} = fadeCue.cue;
+  function startFade(fadeCue: ActiveCue<'audio'>, fade: AudioFade): void {
     const targets = [...soundByCue.values()].filter(
-      ({timing}) => targetCueId === null || timing.cue.id === targetCueId,
+      ({timing}) =>
+        fade.targetCueId === null || timing.cue.id === fade.targetCueId,
     );
-    for (const sound of targets) {
-      const startMs =
-        readAnchor(sound.timing.elapsed, fadeCue.dueAtMs) - fadeCue.offsetMs;
-      sound.level = createRamp(
-        sound.level,
-        startMs,
-        durationMs,
-        stop ? 0 : convertDbToGain(payload.gainDb),
-      );
-      if (stop) {
-        sound.timing.endMs = Math.min(sound.timing.endMs, startMs + durationMs);
-      }
-    }
+    targets.forEach(sound => applyFadeCue(sound, fadeCue, fade));
     if (fadeCue.reason !== 'restore') {
       const message = targets.length > 0 ? 'Fading.' : 'No sound to fade.';
       outputs.logCueResult(fadeCue, {ok: true, message});
@@ -230,7 +203,15 @@ export function createAudioOutput({
     finishCue(activeCue: ActiveCue): void {
       const sound = soundByCue.get(activeCue);
       soundByCue.delete(activeCue);
-      if (sound?.phase === 'opening' && activeCue.offsetMs === 0) {
+      const {offsetMs, endMs} = activeCue;
+      const hasEndedBeforeJoin = offsetMs > 0 && endMs <= offsetMs;
+      if (sound?.phase !== 'opening' || hasEndedBeforeJoin) {
+        return;
+      }
+      // A voice that was started ahead of time can play entirely within a stall.
+      if (getRequests(sound, activeCue.dueAtMs).some(pool.isStarted)) {
+        markSoundStarted(sound);
+      } else {
         failSound(sound, 'The cue ended before its sound could start.');
       }
     },
@@ -264,16 +245,8 @@ export function createAudioOutput({
         .map(createSoundPlayback);
     },
 
-    getMusicRemaining(nowMs: number): TransportSnapshot['musicRemaining'] {
-      const countdowns = [...soundByCue.values()].map(
-        ({timing, scheduledEndMs}) =>
-          createCountdown(timing.elapsed, scheduledEndMs),
-      );
-      const longest = maxBy(countdowns, countdown =>
-        readAnchor(countdown, nowMs),
-      );
-      return longest?.valueMs === Infinity ? 'loop' : longest ?? null;
-    },
+    getMusicRemaining: (nowMs: number) =>
+      getMusicRemaining([...soundByCue.values()], nowMs),
 
     close(): void {
       unsubscribe();

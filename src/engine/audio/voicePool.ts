@@ -27,6 +27,7 @@ interface PooledVoice {
   /** Null while opening, and after a failure. */
   voice: AudioVoice | null;
   errorMessage: string | null;
+  wasOpenedInAdvance: boolean;
   /** Null until the voice is started. */
   startAtMs: number | null;
   envelope: Envelope | null;
@@ -54,9 +55,24 @@ function isStartedFor(pooled: PooledVoice, request: VoiceRequest): boolean {
   );
 }
 
-function isPrimedFor(pooled: PooledVoice, request: VoiceRequest): boolean {
+function isImminent(request: VoiceRequest, nowMs: number): boolean {
+  return request.startAtMs - START_LEAD_MS <= nowMs;
+}
+
+/** A voice that failed to open in advance is opened once more when its start is imminent. */
+function isPrimedFor(
+  pooled: PooledVoice,
+  request: VoiceRequest,
+  nowMs: number,
+): boolean {
+  const shouldRetry =
+    pooled.errorMessage !== null &&
+    pooled.wasOpenedInAdvance &&
+    isImminent(request, nowMs);
   return (
-    pooled.startAtMs === null && hasSameOptions(pooled.options, request.options)
+    pooled.startAtMs === null &&
+    !shouldRetry &&
+    hasSameOptions(pooled.options, request.options)
   );
 }
 
@@ -69,7 +85,7 @@ function applyRequest(
   if (errorMessage !== null) {
     return {phase: 'failed', message: errorMessage};
   }
-  if (!voice || request.startAtMs - START_LEAD_MS > nowMs) {
+  if (!voice || !isImminent(request, nowMs)) {
     return {phase: 'pending'};
   }
   if (
@@ -96,11 +112,13 @@ export function createVoicePool({audio, onVoiceSettled}: VoicePoolOptions) {
   const durationByFileUri = new Map<string, number>();
   let pooledVoices: PooledVoice[] = [];
 
-  function openVoice(options: VoiceOptions): PooledVoice {
+  function openVoice(request: VoiceRequest, nowMs: number): PooledVoice {
+    const {options} = request;
     const pooled: PooledVoice = {
       options,
       voice: null,
       errorMessage: null,
+      wasOpenedInAdvance: !isImminent(request, nowMs),
       startAtMs: null,
       envelope: null,
     };
@@ -132,8 +150,8 @@ export function createVoicePool({audio, onVoiceSettled}: VoicePoolOptions) {
     pooledVoices = requests.map(request => {
       const pooled =
         unclaimed.find(candidate => isStartedFor(candidate, request)) ??
-        unclaimed.find(candidate => isPrimedFor(candidate, request)) ??
-        openVoice(request.options);
+        unclaimed.find(candidate => isPrimedFor(candidate, request, nowMs)) ??
+        openVoice(request, nowMs);
       unclaimed = unclaimed.filter(candidate => candidate !== pooled);
       return pooled;
     });
