@@ -1,3 +1,4 @@
+import dropWhile from 'lodash/dropWhile';
 import {findRowIndex, getCues} from '@/engine/showQueries';
 import type {Id, SetlistItem, ShowDocument, ShowPosition} from '@/types';
 
@@ -53,6 +54,22 @@ export function findAdjacentItem(
 ): SetlistItem | undefined {
   const items = getSetlistItems(show, position.setlistId);
   return items[items.findIndex(({id}) => id === position.setlistItemId) + step];
+}
+
+/** The sequences after the position's own: in the active setlist if it is in one, or else in the show. */
+export function getLaterSequenceIds(
+  show: ShowDocument,
+  position: ShowPosition,
+): Id[] {
+  const {setlistId, setlistItemId, sequenceId} = position;
+  const items = getSetlistItems(show, setlistId);
+  const {sequenceIds} = show.show;
+  const remainingIds = setlistItemId
+    ? dropWhile(items, item => item.id !== setlistItemId).map(
+        item => item.sequenceId,
+      )
+    : dropWhile(sequenceIds, id => id !== sequenceId);
+  return remainingIds.filter(id => id !== sequenceId);
 }
 
 /** The first item after the current one that has a cue to stand by. */

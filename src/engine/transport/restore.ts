@@ -6,12 +6,16 @@ import {defineCueLayer} from '@/engine/dmx/layers';
 import type {LayerDefinition} from '@/engine/dmx/layers';
 import {findRowIndex, getCues, isCueEnabled} from '@/engine/showQueries';
 import type {Cue, Id, ShowDocument} from '@/types';
+import {getLaterSequenceIds} from './position';
 import {selectResentCues} from './restoreSelection';
 import {cancelCues, removeRun, sortRunningCues, startCue} from './runs';
-import {findRun, getActiveCues} from './session';
-import type {ChainRun, Session} from './session';
+import {clearFiredCues, findRun, getActiveCues} from './session';
+import type {ChainRun, RunningCue, Session} from './session';
 
-/** Cancels the chain at `headIndex` and every later one, so that their cues can fire again. */
+/**
+ * Cancels the chain at `headIndex` and every later one, so that their cues can fire again.
+ * After a pick, that includes the chains of later sequences.
+ */
 export function rewindToRow(
   session: Session,
   headIndex: number,
@@ -19,22 +23,37 @@ export function rewindToRow(
   nowMs: number,
 ): void {
   const cues = getActiveCues(session);
-  const isRewound = (cueId: Id | null) =>
+  const laterSequenceIds = session.isRestorePending
+    ? getLaterSequenceIds(session.show, session.position)
+    : [];
+  const isLaterSequence = (sequenceId: Id | null) =>
+    laterSequenceIds.some(id => id === sequenceId);
+  const isRewoundRow = (cueId: Id) =>
     (findRowIndex(cues, cueId) ?? -1) >= headIndex;
+  const isRewound = ({cue, sequenceId}: RunningCue) =>
+    isRewoundRow(cue.id) || isLaterSequence(sequenceId);
+
   for (const run of [...session.runByChain.values()]) {
-    if (run.cues === cues && run.chain.headIndex >= headIndex) {
+    if (
+      isRewoundRow(run.cues[run.chain.headIndex].id) ||
+      isLaterSequence(run.sequenceId)
+    ) {
       removeRun(session, run, nowMs);
     }
   }
-  cancelCues(session, ({cue}) => isRewound(cue.id), audioFadeMs, nowMs);
-  if (isRewound(session.lastVideoCueId)) {
-    session.lastVideoCueId = null;
+  cancelCues(session, isRewound, audioFadeMs, nowMs);
+  if (session.lastVideoCue && isRewound(session.lastVideoCue)) {
+    session.lastVideoCue = null;
     session.outputs.stopVideo();
   }
-  [...session.firedCueIds]
-    .filter(isRewound)
-    .forEach(cueId => session.firedCueIds.delete(cueId));
-  session.hasClearedFiredCues = true;
+  if (session.phase === 'started') {
+    [...session.firedCueIds]
+      .filter(isRewoundRow)
+      .forEach(cueId => session.firedCueIds.delete(cueId));
+    session.hasClearedFiredCues = true;
+  } else {
+    clearFiredCues(session);
+  }
 }
 
 function getOffsetMs(cue: Cue, positionMs: number): number {

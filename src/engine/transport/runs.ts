@@ -137,6 +137,7 @@ export function startCue(
     offsetMs,
     reason,
     run,
+    sequenceId: (run ?? session.position).sequenceId,
     elapsed: createRunningAnchor(offsetMs, dueAtMs),
     endMs:
       run && isSent ? getPlayedDurationMs(cue, run.isPlayMode) : cue.durationMs,
@@ -162,7 +163,7 @@ function sendCue(session: Session, runningCue: RunningCue): void {
     session.currentCueId = cue.id;
   }
   if (cue.kind === 'video') {
-    session.lastVideoCueId = cue.id;
+    session.lastVideoCue = runningCue;
   }
   if (isFadeCue(cue)) {
     // The fade may have brought the end of its targets forward.

@@ -32,6 +32,7 @@ export interface ChainRun {
 }
 
 export interface RunningCue extends ActiveCue {
+  sequenceId: Id | null;
   /** Null when the cue belongs to no run, as for a loop past the end of its block. */
   run: ChainRun | null;
 }
@@ -75,7 +76,7 @@ export interface Session {
   /** The head of the newest run. A pick in or before its chain is backward. */
   lastGoCueId: Id | null;
   currentCueId: Id | null;
-  lastVideoCueId: Id | null;
+  lastVideoCue: RunningCue | null;
 
   /** The playhead when there is neither `play` nor `followedRun`. */
   stoppedPlayheadMs: number;
@@ -91,12 +92,14 @@ export interface Session {
 export function createSession(
   options: Pick<Session, 'player' | 'outputs' | 'show' | 'position'>,
 ): Session {
+  const {show, position} = options;
+  const [firstCue] = getCues(show, position.sequenceId);
   return {
     ...options,
     phase: 'stopped',
     isPaused: false,
     isSeekPending: false,
-    isRestorePending: false,
+    isRestorePending: position.standbyCueId !== (firstCue?.id ?? null),
     entry: null,
     play: null,
     runByChain: new Map(),
@@ -107,7 +110,7 @@ export function createSession(
     firedCueIds: new Set(),
     lastGoCueId: null,
     currentCueId: null,
-    lastVideoCueId: null,
+    lastVideoCue: null,
     stoppedPlayheadMs: 0,
     elapsed: createFrozenAnchor(0),
     changedCueIds: new Set(),

@@ -25,7 +25,6 @@ import {
 } from './runs';
 import {
   captureEntryLevels,
-  clearFiredCues,
   getActiveCues,
   getPlayhead,
   isRunning,
@@ -39,10 +38,7 @@ const SEEK_FADE_MS = 20;
 
 function markSequenceStarted(session: Session): void {
   captureEntryLevels(session);
-  if (session.phase !== 'started') {
-    session.phase = 'started';
-    clearFiredCues(session);
-  }
+  session.phase = 'started';
   session.isRestorePending = false;
   session.isSeekPending = false;
 }
@@ -69,7 +65,6 @@ export function fireStandbyChain(session: Session, nowMs: number): void {
   const chain = getChainIndex(cues).chainByRowIndex[rowIndex];
   const positionMs = getGoPositionMs(cues, rowIndex);
   const {isRestorePending, phase} = session;
-  markSequenceStarted(session);
   if (
     isRestorePending ||
     phase !== 'started' ||
@@ -77,6 +72,7 @@ export function fireStandbyChain(session: Session, nowMs: number): void {
   ) {
     rewindToRow(session, chain.headIndex, STOP_FADE_MS, nowMs);
   }
+  markSequenceStarted(session);
   const run = startRun(
     session,
     chain,
@@ -109,8 +105,8 @@ function startFromPosition(
   const cues = getActiveCues(session);
   const playhead = createRunningAnchor(positionMs, nowMs);
   const nextHeadIndex = findNextHeadIndex(cues, positionMs);
-  markSequenceStarted(session);
   rewindToRow(session, 0, SEEK_FADE_MS, nowMs);
+  markSequenceStarted(session);
   session.play = isPlayMode ? {playhead, nextHeadIndex} : null;
   session.stoppedPlayheadMs = positionMs;
   session.lastGoCueId = null;
@@ -184,7 +180,9 @@ function replaceClocks(
   session: Session,
   replaceAnchor: (anchor: TimeAnchor) => TimeAnchor,
 ): void {
-  session.elapsed = replaceAnchor(session.elapsed);
+  if (session.phase === 'started') {
+    session.elapsed = replaceAnchor(session.elapsed);
+  }
   if (session.play) {
     session.play.playhead = replaceAnchor(session.play.playhead);
   }

@@ -33,7 +33,7 @@ function stopTransport(
   clearFiredCues(session);
   session.isPaused = false;
   session.isSeekPending = false;
-  session.lastVideoCueId = null;
+  session.lastVideoCue = null;
   session.stoppedPlayheadMs = playheadMs;
   session.elapsed = freezeAnchor(session.elapsed, nowMs);
 
