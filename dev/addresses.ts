@@ -11,6 +11,9 @@ export const STAGE_PORTS = {
   rightPlayer: VIDEO_PLAYER_PORT + 1,
 };
 
+/** The key that pairing with the stage's bridge returns. */
+export const STAGE_BRIDGE_KEY = 'virtual-stage-test-key';
+
 export const STAGE_MIDI_PORT = {id: 'stage-keyboard', name: 'Stage keyboard'};
 
 export const STAGE_BLE_DEVICE = {

@@ -4,7 +4,7 @@ import App from '../../App';
 import iconUrl from '../../assets/icon.svg';
 import {connectRelay} from '../relay/relayClient';
 import {createPeripheralStore} from '../stage/page/peripheralStore';
-import {createStageClient} from '../stage/page/stageClient';
+import {maintainPortLease} from '../stage/page/stageClient';
 import {createStageSettings} from '../stage/page/stageSettings';
 import {createVirtualBluetooth} from '../stage/page/virtualBluetooth';
 import {VirtualStage} from '../stage/panel/VirtualStage';
@@ -31,14 +31,14 @@ async function main(): Promise<void> {
   appRoot.render(<App app={app} />);
 
   const settings = createStageSettings();
+  maintainPortLease(settings);
   createRoot(document.getElementById('stage')!).render(
     <VirtualStage
       app={app}
+      rig={rig}
       settings={settings}
-      stageClient={createStageClient(settings)}
       peripherals={peripherals}
       bluetooth={bluetooth}
-      udp={relay.udp}
     />,
   );
 }

@@ -2,16 +2,18 @@ import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import type {AssembledApp} from '@/assemble';
 import {addDevice, updateDevice} from '@/document/edits/deviceEdits';
-import type {Id, Result, Sound} from '@/types';
+import type {Id, Result, SecretStore, Sound} from '@/types';
 import {UserError} from '@/utils/errors';
+import {STAGE_BRIDGE_KEY} from '../addresses';
 import {createPickedSound} from '../browser/rig/browserFiles';
-import type {StageClient} from '../stage/page/stageClient';
 import {SAMPLE_DEVICES} from './sampleDevices';
 import type {SampleSounds} from './sampleSequences';
 import {createSampleShowFile} from './sampleShowFile';
 import {SOUND_RENDERERS, type SoundName} from './sampleSounds';
 import {SAMPLE_RATE_HZ} from './synthesizer';
 import {encodeWav} from './wav';
+
+const BRIDGE_CREDENTIAL = 'virtual-stage-bridge';
 
 function unwrapResult<Value>(result: Result<Value>): Value {
   if (!result.ok) {
@@ -53,33 +55,31 @@ function findOrAddBridge({stores}: AssembledApp): Id {
   return createdIds![0];
 }
 
-async function pairBridge(
+async function addPairedBridge(
   app: AssembledApp,
-  stageClient: StageClient,
+  secrets: SecretStore,
 ): Promise<void> {
-  const deviceId = findOrAddBridge(app);
-  await stageClient.pressLinkButton();
-  const credential = unwrapResult(
-    await app.deviceController.pairBridge(deviceId).result,
-  );
-  const {applyEdit} = app.stores.document.getState();
-  unwrapResult(applyEdit(updateDevice({deviceId, fields: {credential}})));
+  await secrets.writeSecret(BRIDGE_CREDENTIAL, STAGE_BRIDGE_KEY);
+  const edit = updateDevice({
+    deviceId: findOrAddBridge(app),
+    fields: {credential: BRIDGE_CREDENTIAL},
+  });
+  unwrapResult(app.stores.document.getState().applyEdit(edit));
 }
 
 /** Imports and opens the sample show, with its sounds and a paired bridge. */
 export async function loadSampleShow(
   app: AssembledApp,
-  stageClient: StageClient,
+  secrets: SecretStore,
 ): Promise<void> {
-  const {closeShow, importShow} = app.stores.document.getState();
-  closeShow();
-  await stageClient.startListening();
-  // Paired first, so that the import reuses the device and Undo cannot unpair it.
-  await pairBridge(app, stageClient);
-
   const sounds = {} as SampleSounds;
   for (const soundName of Object.keys(SOUND_RENDERERS) as SoundName[]) {
     sounds[soundName] = await importSound(app, soundName);
   }
+
+  const {closeShow, importShow} = app.stores.document.getState();
+  closeShow();
+  // A show file holds no credential, but its import reuses a device with the same address.
+  await addPairedBridge(app, secrets);
   unwrapResult(importShow(createSampleShowFile(sounds)));
 }

@@ -23,12 +23,10 @@ export function createStageRoutes(): Routes {
   }
 
   return {
-    async [`GET ${STAGE_PATHS.lease}`](_request, response) {
-      const sendEvent = openEventStream<'listening'>(response);
+    [`GET ${STAGE_PATHS.lease}`](_request, response) {
+      openEventStream(response);
       changeLeaseCount(1);
       response.on('close', () => changeLeaseCount(-1));
-      await pendingDevices;
-      sendEvent('listening');
     },
 
     [`GET ${STAGE_PATHS.snapshots}`](_request, response) {

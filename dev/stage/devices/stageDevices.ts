@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type {STAGE_PORTS} from '../../addresses';
+import {STAGE_BRIDGE_KEY, type STAGE_PORTS} from '../../addresses';
 import type {StageSnapshot} from '../stageApi';
 import {startHueBridge} from './hueBridge';
 import {startArtnetNode, startOscMonitor, startVideoPlayer} from './udpDevices';
@@ -10,11 +10,8 @@ export interface StageDevices {
   close(): Promise<void>;
 }
 
-// Constant, so that a pairing outlives a restart of the development server.
-const BRIDGE_USERNAME = 'virtual-stage-test-key';
-
 async function startBridge(port: number) {
-  const bridge = await startHueBridge({port, username: BRIDGE_USERNAME});
+  const bridge = await startHueBridge({port, username: STAGE_BRIDGE_KEY});
   return {
     ...bridge,
     getSnapshot: () => ({

@@ -3,12 +3,12 @@ import type {ReceivedOscMessage} from '@/protocols/osc';
 import {formatClock} from '@/utils/timeText';
 import {LOOPBACK_HOST, STAGE_PORTS} from '../../addresses';
 import type {HueLight} from '../devices/hueLights';
+import {pressLinkButton} from '../page/stageClient';
 import type {DeviceSnapshots, PlayerSnapshot} from '../stageApi';
 import {formatAddress, MessageList, StageCard} from './StageCard';
 
 interface BridgeCardProps {
   bridge?: DeviceSnapshots['bridge'];
-  onPressLinkButton(): void;
 }
 
 interface VideoCardProps {
@@ -55,7 +55,7 @@ function getBulbStyle({
   };
 }
 
-export function BridgeCard({bridge, onPressLinkButton}: BridgeCardProps) {
+export function BridgeCard({bridge}: BridgeCardProps) {
   return (
     <StageCard
       kind="bulb"
@@ -73,7 +73,7 @@ export function BridgeCard({bridge, onPressLinkButton}: BridgeCardProps) {
             className="stage-button"
             aria-label="Link button"
             aria-pressed={bridge.isLinkButtonActive}
-            onClick={onPressLinkButton}>
+            onClick={pressLinkButton}>
             Link
           </button>
         </div>

@@ -1,24 +1,14 @@
 import {useState, useTransition} from 'react';
-import type {AssembledApp} from '@/assemble';
 import {getErrorMessage} from '@/utils/errors';
-import {loadSampleShow} from '../../sample/loadSampleShow';
-import type {StageClient} from '../page/stageClient';
 
-interface SampleShowButtonProps {
-  app: AssembledApp;
-  stageClient: StageClient;
-}
-
-export function SampleShowButton({app, stageClient}: SampleShowButtonProps) {
+export function SampleShowButton({onLoad}: {onLoad(): Promise<void>}) {
   const [isLoading, startLoading] = useTransition();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function handleClick(): void {
     setErrorMessage(null);
     startLoading(() =>
-      loadSampleShow(app, stageClient).catch(error =>
-        setErrorMessage(getErrorMessage(error)),
-      ),
+      onLoad().catch(error => setErrorMessage(getErrorMessage(error))),
     );
   }
 

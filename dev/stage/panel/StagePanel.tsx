@@ -3,9 +3,10 @@ import {Feather} from '@react-native-vector-icons/feather/static';
 import {useStore} from 'zustand';
 import type {AssembledApp} from '@/assemble';
 import {colors} from '@/theme';
-import type {UdpTransport} from '@/types';
+import type {Rig} from '@/types';
+import {loadSampleShow} from '../../sample/loadSampleShow';
 import type {PeripheralStore} from '../page/peripheralStore';
-import type {StageClient} from '../page/stageClient';
+import {subscribeToSnapshots} from '../page/stageClient';
 import type {StageSettingsStore} from '../page/stageSettings';
 import type {VirtualBluetooth} from '../page/virtualBluetooth';
 import {IDLE_SNAPSHOT} from '../stageApi';
@@ -18,24 +19,27 @@ import {StageSwitches} from './StageSwitches';
 
 export interface StagePanelProps {
   app: AssembledApp;
+  rig: Rig;
   settings: StageSettingsStore;
-  stageClient: StageClient;
   peripherals: PeripheralStore;
   bluetooth: VirtualBluetooth;
-  udp: UdpTransport;
 }
 
 export function StagePanel({
   app,
+  rig,
   settings,
-  stageClient,
   peripherals,
   bluetooth,
-  udp,
 }: StagePanelProps) {
   const {recorderPort} = useStore(app.stores.preferences);
   const [snapshot, setSnapshot] = useState(IDLE_SNAPSHOT);
-  useEffect(() => stageClient.subscribeToSnapshots(setSnapshot), [stageClient]);
+  useEffect(() => subscribeToSnapshots(setSnapshot), []);
+
+  function handleLoadSample(): Promise<void> {
+    settings.setState({isListening: true});
+    return loadSampleShow(app, rig.secrets);
+  }
 
   return (
     <div className="stage-panel">
@@ -54,7 +58,7 @@ export function StagePanel({
         </button>
       </div>
       <div className="stage-content">
-        <SampleShowButton app={app} stageClient={stageClient} />
+        <SampleShowButton onLoad={handleLoadSample} />
         {snapshot.unavailablePorts.map(port => (
           <p key={port} className="stage-warning" role="status">
             Another program has port {port}. The app still sends there, but the
@@ -65,14 +69,11 @@ export function StagePanel({
         <OscCard messages={snapshot.osc} />
         <StageSwitches settings={settings} peripherals={peripherals} />
         <VideoCard left={snapshot.leftPlayer} right={snapshot.rightPlayer} />
-        <BridgeCard
-          bridge={snapshot.bridge}
-          onPressLinkButton={stageClient.pressLinkButton}
-        />
+        <BridgeCard bridge={snapshot.bridge} />
         <MidiCard peripherals={peripherals} />
         <BleCard peripherals={peripherals} />
         <ButtonCard onPress={bluetooth.pressButton} />
-        <OscPadCard udp={udp} port={recorderPort} />
+        <OscPadCard udp={rig.udp} port={recorderPort} />
       </div>
     </div>
   );
