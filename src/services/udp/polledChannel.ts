@@ -25,6 +25,7 @@ export function openPolledChannel(options: PolledChannelOptions) {
     onPacket: options.onPacket,
     onFailureChange(failure) {
       sendFailure = failure;
+      hasRepliedSinceFailure &&= failure === null;
       updateHealth();
     },
   });
@@ -34,7 +35,7 @@ export function openPolledChannel(options: PolledChannelOptions) {
   let sendFailure: SendResult | null = null;
   let lastReply: SendResult | null = null;
   let unansweredPollCount = 0;
-  let isAwaitingFirstReply = true;
+  let hasRepliedSinceFailure = false;
 
   function isUnresponsive(): boolean {
     // The newest poll has not been missed yet.
@@ -49,7 +50,7 @@ export function openPolledChannel(options: PolledChannelOptions) {
     } else if (isUnresponsive()) {
       const message = lastReply ? 'It has stopped answering.' : noReplyMessage;
       context.setHealth('offline', message);
-    } else if (!lastReply || isAwaitingFirstReply) {
+    } else if (!lastReply || !hasRepliedSinceFailure) {
       context.setHealth('unknown');
     } else if (lastReply.ok) {
       context.setHealth('online');
@@ -59,18 +60,16 @@ export function openPolledChannel(options: PolledChannelOptions) {
   }
 
   function sendPoll(): void {
-    unansweredPollCount += 1;
+    // A poll that cannot be sent says nothing about the device.
+    if (!sendFailure) {
+      unansweredPollCount += 1;
+    }
     pollTimer.start(options.pollIntervalMs);
     pollStream.sendUnlogged('state', options.createPoll());
     updateHealth();
   }
 
   function reconnect(): void {
-    // Polls that were missed on the previous link say nothing about this one.
-    if (sendFailure) {
-      unansweredPollCount = 0;
-      isAwaitingFirstReply = true;
-    }
     channel.reconnect();
     sendPoll();
   }
@@ -79,7 +78,7 @@ export function openPolledChannel(options: PolledChannelOptions) {
   function recordReply(reply: SendResult): void {
     lastReply = reply;
     unansweredPollCount = 0;
-    isAwaitingFirstReply = false;
+    hasRepliedSinceFailure = true;
     updateHealth();
     replyListeners.forEach(listener => listener(reply));
     replyListeners.clear();

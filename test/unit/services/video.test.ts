@@ -114,3 +114,13 @@ test('a cue fails when the player has stopped answering', async () => {
   await advanceBy(0);
   expect(logEvents).toEqual([matchFailure('not answering')]);
 });
+
+test('the first cue after a long network fault is not logged as failed', async () => {
+  const {rig, fireCue, advanceBy, logEvents} = await startWithPlayer();
+  rig.udp.setBehavior({outcome: 'fail'});
+  await advanceBy(60_100);
+  rig.udp.setBehavior({});
+  fireCue('video');
+  await advanceBy(0);
+  expect(logEvents).toMatchObject([{ok: true}]);
+});
