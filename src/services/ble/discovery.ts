@@ -14,7 +14,7 @@ interface DiscoveryOptions {
   onError(message: string): void;
 }
 
-/** Lists nearby devices in order of discovery, with anonymous ones last. */
+/** Lists the nearest devices first, with anonymous ones last. */
 export function discoverBleDevices({
   scheduler,
   scanner,
@@ -22,16 +22,19 @@ export function discoverBleDevices({
   onError,
 }: DiscoveryOptions): Unsubscribe {
   const foundByBleId = new Map<string, FoundBleDevice>();
+  // Not updated by each advertisement, or the rows would keep moving.
+  const rssiByBleId = new Map<string, number | null>();
   const publishTimer = createTimer(scheduler, () =>
     onChange(
       sortBy(
         [...foundByBleId.values()],
         ({name, isButton}) => name === UNNAMED_DEVICE && !isButton,
+        ({bleId}) => -(rssiByBleId.get(bleId) ?? -Infinity),
       ),
     ),
   );
   const unsubscribe = scanner.subscribe({
-    onAdvertisement({bleId, name: advertisedName, serviceData}) {
+    onAdvertisement({bleId, name: advertisedName, rssi, serviceData}) {
       // A device's name and its service data can arrive in separate packets.
       const known = foundByBleId.get(bleId);
       const name = advertisedName || known?.name || UNNAMED_DEVICE;
@@ -40,6 +43,7 @@ export function discoverBleDevices({
         return;
       }
       foundByBleId.set(bleId, {bleId, name, isButton});
+      rssiByBleId.set(bleId, rssi);
       if (!publishTimer.isRunning()) {
         publishTimer.start(PUBLISH_DELAY_MS);
       }

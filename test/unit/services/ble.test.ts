@@ -144,6 +144,20 @@ describe('scanning', () => {
     ]);
   });
 
+  test('the picker lists the nearest device first', async () => {
+    const {rig, devices, advanceBy} = await startServices([]);
+    const onChange = jest.fn();
+    devices.scanBleDevices(onChange, jest.fn());
+    await advanceBy(0);
+    rig.ble.emitAdvertisement({bleId: 'far', rssi: -90});
+    rig.ble.emitAdvertisement({bleId: 'near', rssi: -40});
+    await advanceBy(300);
+    expect(onChange.mock.lastCall[0]).toMatchObject([
+      {bleId: 'near'},
+      {bleId: 'far'},
+    ]);
+  });
+
   test('the picker is told when Bluetooth is off', async () => {
     const {rig, devices, advanceBy} = await startServices([]);
     const onError = jest.fn();
