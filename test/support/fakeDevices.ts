@@ -32,6 +32,13 @@ const SENDABLE_PAYLOADS = {
   video: {clip: 'intro.mp4'},
 };
 
+export const OUTPUT_CUE_KINDS = Object.keys(SENDABLE_PAYLOADS);
+export const FAULTS = [{outcome: 'fail'}, {outcome: 'silent'}, {delayMs: 1500}];
+
+export function setAllBehaviors({udp, http, midi, ble}, behavior) {
+  [udp, http, midi, ble].forEach(driver => driver.setBehavior(behavior));
+}
+
 /** A cue that the device of its kind in `DEVICES` accepts. */
 export function buildSendableCue(kind, id, {payload, ...fields} = {}) {
   return buildCue(kind, id, {

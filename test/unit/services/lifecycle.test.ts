@@ -1,13 +1,17 @@
 import {decodeVideoMessage} from '@/protocols/video';
 import {buildDevice} from '../../support/builders';
-import {DEVICES} from '../../support/fakeDevices';
+import {
+  DEVICES,
+  FAULTS,
+  OUTPUT_CUE_KINDS,
+  setAllBehaviors,
+} from '../../support/fakeDevices';
 import {startServices} from '../../support/servicesHarness';
 
 const ALL_DEVICES = [
   ...Object.values(DEVICES),
   buildDevice('remote', {bleId: 'button'}),
 ];
-const CUE_KINDS = ['dmx', 'osc', 'midi', 'bulb', 'ble', 'video'];
 const NO_RESOURCES = {
   socketCount: 0,
   connectionCount: 0,
@@ -35,16 +39,14 @@ test('nothing is opened or requested while no show is open', async () => {
   expect(rig.permissions.bluetoothRequestCount).toBe(0);
 });
 
-test.each([{}, {outcome: 'fail'}, {outcome: 'silent'}, {delayMs: 1500}])(
+test.each([{}, ...FAULTS])(
   'closing the show releases everything when devices behave as %j',
   async behavior => {
     const {rig, fireCue, setActive, advanceBy} = await startServices(
       ALL_DEVICES,
     );
-    for (const driver of [rig.udp, rig.http, rig.midi, rig.ble]) {
-      driver.setBehavior(behavior);
-    }
-    [...CUE_KINDS, ...CUE_KINDS].forEach(kind => fireCue(kind));
+    setAllBehaviors(rig, behavior);
+    [...OUTPUT_CUE_KINDS, ...OUTPUT_CUE_KINDS].forEach(kind => fireCue(kind));
     setActive(false);
     await advanceBy(1100);
     expect(getResources(rig)).toEqual(NO_RESOURCES);
@@ -92,10 +94,25 @@ test('a removed device has no health entry', async () => {
   expect(connectionStates.at(-1).healthByDeviceId).toEqual({});
 });
 
+test('a removed bridge’s key is deleted when the show closes', async () => {
+  const {rig, setDevices, setActive} = await startServices([DEVICES.bulb]);
+  setDevices({}, {});
+  setActive(false);
+  expect(rig.secrets.values.size).toBe(0);
+});
+
+test('a bridge whose removal was undone keeps its key', async () => {
+  const {rig, setDevices, setActive} = await startServices([DEVICES.bulb]);
+  setDevices({}, {});
+  setDevices({[DEVICES.bulb.id]: DEVICES.bulb}, {});
+  setActive(false);
+  expect(rig.secrets.values.size).toBe(1);
+});
+
 test('cues and polls on healthy devices report no connection change', async () => {
   const services = await startServices(ALL_DEVICES);
   const changeCount = services.connectionStates.length;
-  CUE_KINDS.forEach(kind => services.fireCue(kind));
+  OUTPUT_CUE_KINDS.forEach(kind => services.fireCue(kind));
   await services.advanceBy(30_000);
   expect(services.connectionStates).toHaveLength(changeCount);
 });

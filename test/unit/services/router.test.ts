@@ -1,5 +1,5 @@
 import {buildDevice} from '../../support/builders';
-import {DEVICES} from '../../support/fakeDevices';
+import {DEVICES, FAULTS} from '../../support/fakeDevices';
 import {matchFailure, startServices} from '../../support/servicesHarness';
 
 const NETWORK_OUTPUTS = [
@@ -12,7 +12,6 @@ const LOCAL_OUTPUTS = [
   {kind: 'midi', device: DEVICES.midi, driver: 'midi'},
   {kind: 'ble', device: DEVICES.ble, driver: 'ble'},
 ];
-const FAULTS = [{outcome: 'fail'}, {outcome: 'silent'}, {delayMs: 1500}];
 
 function countDriverCalls({udp, http, midi, ble}) {
   return [udp.sentPackets, http.requests, midi.sentMessages, ble.writes].flat()
