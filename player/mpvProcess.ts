@@ -27,7 +27,7 @@ const MPV_ARGUMENTS = [
   '--ytdl=no',
 ];
 
-export interface MpvMessage {
+interface MpvMessage {
   request_id?: number;
   error?: string;
   data?: unknown;

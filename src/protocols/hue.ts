@@ -18,7 +18,7 @@ export interface HueCall<Value> {
   replySchema: z.ZodType<Value>;
 }
 
-export type HueReply<Value> =
+type HueReply<Value> =
   | {ok: true; value: Value}
   | {ok: false; errorType: number};
 

@@ -43,7 +43,7 @@ export type ClipPosition = z.infer<typeof clipPositionSchema>;
 export type VideoPlayback = z.infer<typeof playbackSchema>;
 export type VideoPong = z.infer<typeof pongSchema>;
 export type VideoState = z.infer<typeof stateSchema>;
-export type VideoMessage = z.infer<typeof envelopeSchema>['message'];
+type VideoMessage = z.infer<typeof envelopeSchema>['message'];
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
