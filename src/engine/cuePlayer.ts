@@ -182,7 +182,7 @@ export function createCuePlayer(options: CuePlayerOptions) {
     panicOutputs(show: ShowDocument, nowMs: number): void {
       outputs.panic();
       notes.releaseAllNotes();
-      audio.cutFadingVoices();
+      audio.closeFadingVoices();
       dmx.fadeToZero(0, nowMs);
       dmx.startUniverses(getUsedUniverses(show));
     },

@@ -29,6 +29,13 @@ import {stopPlayback} from './transport/stop';
 import {createVideoPreloader} from './videoPreloader';
 
 const DEFAULT_GO_DEBOUNCE_MS = 250;
+/** These cancel overdue cues. Any other command lets them fire first. */
+const CANCELLING_COMMAND_TYPES: ReadonlyArray<EngineCommand['type']> = [
+  'stop',
+  'panic',
+  'close-show',
+  'open-show',
+];
 
 interface EngineOptions extends CuePlayerOptions {
   /** Called after the sends, and only when something that the screens show has changed. */
@@ -138,13 +145,7 @@ export function createEngine(options: EngineOptions): Engine {
 
   function dispatch(command: EngineCommand): void {
     const nowMs = clock.now();
-    const cancelsOverdueCues = [
-      'stop',
-      'panic',
-      'close-show',
-      'open-show',
-    ].includes(command.type);
-    if (session && !cancelsOverdueCues) {
+    if (session && !CANCELLING_COMMAND_TYPES.includes(command.type)) {
       runDueEvents(session, nowMs);
     }
     if (command.type !== 'go' || acceptGo(nowMs)) {

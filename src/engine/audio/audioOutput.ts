@@ -230,7 +230,7 @@ export function createAudioOutput({
       }
     },
 
-    cutFadingVoices(): void {
+    closeFadingVoices(): void {
       fadingVoices = [];
     },
 

@@ -11,7 +11,7 @@ export function convertDbToGain(gainDb: number): number {
   return 10 ** (gainDb / 20);
 }
 
-export function readEnvelope(envelope: Envelope, atMs: number): number {
+function readEnvelope(envelope: Envelope, atMs: number): number {
   const nextIndex = envelope.findIndex(point => point.atMs > atMs);
   if (nextIndex === -1) {
     return envelope[envelope.length - 1].gain;

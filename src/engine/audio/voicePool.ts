@@ -24,7 +24,7 @@ export type VoiceStatus =
 
 interface PooledVoice {
   options: VoiceOptions;
-  /** Null while opening, and after a failure. */
+  /** Null until it has opened. */
   voice: AudioVoice | null;
   errorMessage: string | null;
   wasOpenedInAdvance: boolean;
@@ -94,17 +94,23 @@ function applyRequest(
   ) {
     return {phase: 'late'};
   }
-  if (!isEqual(pooled.envelope, request.envelope)) {
-    pooled.envelope = request.envelope;
-    voice.setGainEnvelope(
-      trimEnvelope(request.envelope, Math.max(nowMs, request.startAtMs)),
-    );
+  try {
+    if (!isEqual(pooled.envelope, request.envelope)) {
+      pooled.envelope = request.envelope;
+      voice.setGainEnvelope(
+        trimEnvelope(request.envelope, Math.max(nowMs, request.startAtMs)),
+      );
+    }
+    if (pooled.startAtMs === null) {
+      pooled.startAtMs = request.startAtMs;
+      voice.start(request.startAtMs);
+    }
+    return {phase: 'started'};
+  } catch (error) {
+    // A fault in the driver fails this sound, and must not delay other cues.
+    pooled.errorMessage = getErrorMessage(error);
+    return {phase: 'failed', message: pooled.errorMessage};
   }
-  if (pooled.startAtMs === null) {
-    pooled.startAtMs = request.startAtMs;
-    voice.start(request.startAtMs);
-  }
-  return {phase: 'started'};
 }
 
 /** The only owner of voices. A voice that is no longer requested is closed, so none can leak. */

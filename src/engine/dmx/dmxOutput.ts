@@ -25,7 +25,7 @@ export interface ReplayedLayer {
   startAtMs: number;
 }
 
-export interface DmxRestore {
+interface DmxRestore {
   /** The levels before the first of `replayedLayers`. */
   entryLevels: LevelsByUniverse;
   /** Their channels are not reset to `entryLevels`. */

@@ -107,12 +107,12 @@ function findContinuingChain(
   const countPending = (chain: Chain) =>
     pendingChains.filter(other => other === chain).length;
   // A cue that was dragged into another chain must not start that chain.
-  const isOwnChain = (chain: Chain) =>
+  const belongsToRun = (chain: Chain) =>
     countPending(chain) > 0 ||
     findChain(run.cues, cues[chain.headIndex].id) === run.chain;
   return passedChains.length === 0
     ? pendingChains[0]
-    : maxBy(uniq(passedChains).filter(isOwnChain), countPending);
+    : maxBy(uniq(passedChains).filter(belongsToRun), countPending);
 }
 
 function updateRun(session: Session, run: ChainRun, nowMs: number): void {

@@ -101,3 +101,8 @@ export function buildSetlistShow(...cueLists) {
 export function buildShowAtRate(outputRateHz, cues, showOptions = {}) {
   return {sequences: [{id: 'act', cues, outputRateHz}], ...showOptions};
 }
+
+/** Show options for one sound, "1", at 0. */
+export function buildSoundShow(durationMs, payload) {
+  return {cues: [buildSoundCue('1', 0, durationMs, {payload})]};
+}

@@ -148,7 +148,7 @@ test('no note or sound is on 0.5 s after Stop', () =>
     ).toEqual([]);
   }));
 
-test('only a pause or a loop keeps the show from coming to rest', () =>
+test('only a pause or a loop keeps the transport from finishing', () =>
   assertAfterRandomSteps(async engine => {
     engine.time.stallFor(3_600_000);
     await engine.time.advanceByAsync(0);

@@ -193,7 +193,7 @@ describe('Panic', () => {
     expect(engine.getSoundPositions()).toEqual([]);
   });
 
-  test('zeroes a fading channel at once and for good', async () => {
+  test('zeroes a fading channel at once and permanently', async () => {
     const engine = await startEngine('go', {
       cues: [buildDmxCue('1', 0, {1: 200}, {fadeMs: 4000})],
     });
@@ -225,7 +225,7 @@ describe('Panic', () => {
     expect(engine.getLevel(1)).toBe(200);
   });
 
-  test('clears a level from Send now for good', async () => {
+  test('clears a level from Send now permanently', async () => {
     const engine = await openEngine({cues: buildCalledCues(2)});
     await engine.dispatch('send-now', {cue: buildDmxCue('trial', 0, {1: 200})});
     await engine.dispatch('panic');
