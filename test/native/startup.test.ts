@@ -13,10 +13,10 @@ jest.setTimeout(120000);
 jest.useFakeTimers();
 jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
+const [registeredName, getRootComponent] =
+  AppRegistry.registerComponent.mock.lastCall;
 
 test('index.js starts on the empty library', async () => {
-  const [registeredName, getRootComponent] =
-    AppRegistry.registerComponent.mock.lastCall;
   render(createElement(getRootComponent()), {
     unstable_validateStringsRenderedWithinText: true,
   });
