@@ -20,7 +20,7 @@ import type {Session} from './session';
 
 /** Bounds the open voices: this many scheduled cues are prepared, and as many from standby on. */
 const LOOKAHEAD_CUE_COUNT = 8;
-const LOOKAHEAD_ROW_COUNT = 32;
+const LOOKAHEAD_ROW_COUNT = 16;
 
 /** Rows that fire on `playhead`, which is frozen for those that wait for a GO. */
 interface RowRange {
