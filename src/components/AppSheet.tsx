@@ -8,7 +8,6 @@ import {AppText} from './AppText';
 
 interface AppSheetProps {
   label: string;
-  /** Resting height. The handle drags the sheet to full height or closes it. */
   height: number | `${number}%`;
   onClose(): void;
   children: ReactNode;
@@ -18,7 +17,7 @@ const ANIMATION_CONFIG = {duration: animation.panelMs};
 
 /** Open while mounted. */
 export function AppSheet({label, height, onClose, children}: AppSheetProps) {
-  const snapPoints = useMemo(() => [height, '100%'], [height]);
+  const snapPoints = useMemo(() => [height], [height]);
   // Deferred, so that mounting the sheet yields to cue timers.
   const isMounted = useDeferredValue(true, false);
   useHardwareBack(onClose);
@@ -32,6 +31,7 @@ export function AppSheet({label, height, onClose, children}: AppSheetProps) {
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={SheetBackground}

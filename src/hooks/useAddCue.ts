@@ -53,9 +53,11 @@ export function useAddCue() {
     position: CuePosition,
     options: {trackId?: Id; fields?: CueFields},
   ): void {
-    applyEdit(addCue({sequenceId, kind, position, ...options}), ([cueId]) =>
-      stores.editor.getState().inspectCue(cueId),
-    );
+    applyEdit(addCue({sequenceId, kind, position, ...options}), ([cueId]) => {
+      // A new cue is shown among its neighbours, not among search results.
+      stores.editor.setState({searchQuery: '', isProblemFilterOn: false});
+      stores.editor.getState().inspectCue(cueId);
+    });
   }
 
   async function addCueOfKind(

@@ -38,7 +38,7 @@ test.describe('the recorder', () => {
 
   test.beforeEach(async ({page, app, listener}) => {
     await app.tapButtons('Record curve');
-    await page.getByText('Armed').waitFor();
+    await page.getByText('starts on the first value').waitFor();
     sendPosition(listener, 0.25, 0.75);
     await page.getByText('2 points').waitFor();
     sendPosition(listener, 0.5, 1);

@@ -123,7 +123,11 @@ test('reordering a setlist by its grip does not jump', async ({app, touch}) => {
 
 test('a new setlist can hold one sequence twice', async ({app}) => {
   await app.tapButtons('Add setlist', 'Create');
-  await app.tapButtons('Add to setlist', 'Song 2', 'Add to setlist', 'Song 2');
+  const choice = app.dialog.getByRole('button', {name: 'Song 2'});
+  await app.tapButtons('Add to setlist');
+  await choice.tap();
+  await app.tapButtons('Add to setlist');
+  await choice.tap();
   await expect(app.getControl(/^Jump to \d Song 2/)).toHaveCount(2);
 });
 

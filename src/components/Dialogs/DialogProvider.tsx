@@ -1,6 +1,12 @@
 import uniqueId from 'lodash/uniqueId';
-import {startTransition, useMemo, useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {
+  startTransition,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {
   DialogContext,
@@ -34,6 +40,22 @@ function renderRequest(request: DialogRequest): ReactNode {
   }
 }
 
+/** Ignores the release of a long press that opened the dialog. */
+function Backdrop({onPress}: {onPress(): void}) {
+  const wasPressedRef = useRef(false);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      style={styles.backdrop}
+      onPressIn={() => {
+        wasPressedRef.current = true;
+      }}
+      onPress={() => wasPressedRef.current && onPress()}
+    />
+  );
+}
+
 /** Hosts the app's one dialog. */
 export function DialogProvider({frameKind, children}: DialogProviderProps) {
   const {top, bottom} = useFrameLayout(frameKind).contentBounds;
@@ -57,6 +79,13 @@ export function DialogProvider({frameKind, children}: DialogProviderProps) {
     [dialog, dialogs],
   );
 
+  /** A stray tap must not discard typed text. */
+  function dismissUnlessForm(): void {
+    if (dialog?.request.type === 'menu' || dialog?.request.type === 'confirm') {
+      dialogs.closeDialog();
+    }
+  }
+
   return (
     <DialogContext value={dialogs}>
       <View aria-hidden={dialog !== null} style={StyleSheet.absoluteFill}>
@@ -72,7 +101,7 @@ export function DialogProvider({frameKind, children}: DialogProviderProps) {
           backdropTransitionInTiming={animation.fadeMs}
           useNativeDriver
           style={[styles.modal, {marginTop: top, marginBottom: bottom}]}
-          onBackdropPress={dialogs.closeDialog}
+          customBackdrop={<Backdrop onPress={dismissUnlessForm} />}
           onBackButtonPress={dialogs.closeDialog}>
           <View key={dialog.key} style={styles.card}>
             <DialogContext value={scopedDialogs}>
@@ -86,6 +115,7 @@ export function DialogProvider({frameKind, children}: DialogProviderProps) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: colors.page},
   modal: {alignItems: 'center', paddingVertical: spacing.sm},
   card: {
     width: '100%',
