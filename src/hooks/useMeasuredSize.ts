@@ -11,6 +11,10 @@ export function useMeasuredSize() {
   const [size, setSize] = useState<Size | null>(null);
   const onLayout = useCallback((event: LayoutChangeEvent) => {
     const {width, height} = event.nativeEvent.layout;
+    // A covered screen reports no size until it is unmounted.
+    if (width === 0 || height === 0) {
+      return;
+    }
     // A new size mounts or re-renders a whole pane, which must not delay a cue.
     startTransition(() =>
       setSize(current =>

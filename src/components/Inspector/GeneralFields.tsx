@@ -80,7 +80,7 @@ export function GeneralFields({cue}: {cue: Cue}) {
       />
       <ToggleField
         label="Armed"
-        help="A disarmed cue keeps its time and sends nothing."
+        help="Disarmed, it keeps time but sends nothing."
         isOn={!cue.disarmed}
         onChange={isArmed => updateFields({disarmed: !isArmed})}
       />

@@ -39,10 +39,10 @@ function TimelineCanvas({
     [cues, sequence.trackIds, show.tracks],
   );
   const chainSpans = useMemo(() => listChainSpans(cues), [cues]);
-  const height = size.height - TOOLBAR_HEIGHT;
+  const height = Math.max(0, size.height - TOOLBAR_HEIGHT);
   const viewport = useTimelineViewport({
     layout,
-    width: size.width - TRACK_HEADER_WIDTH,
+    width: Math.max(1, size.width - TRACK_HEADER_WIDTH),
     visibleHeight: Math.max(0, height - RULER_HEIGHT - bottomInset),
   });
   const {tiles, top, bottom} = useVisibleTiles(viewport, height);

@@ -103,11 +103,12 @@ export function createAppDriver(page: Page) {
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
+/** Retries, because a zoom replaces a block's element. `waitFor` bounds the wait. */
 export async function getBounds(locator: Locator) {
-  await locator.waitFor();
-  const bounds = await locator.boundingBox();
-  if (!bounds) {
-    throw new Error(`${locator} has no bounding box`);
+  let bounds = null;
+  while (!bounds) {
+    await locator.waitFor();
+    bounds = await locator.boundingBox();
   }
   return bounds;
 }
