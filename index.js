@@ -1,5 +1,6 @@
-// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+// Must be first: Hermes lacks crypto.getRandomValues and TextDecoder.
 import 'react-native-get-random-values';
+import '@bacons/text-decoder/install';
 import {AppRegistry} from 'react-native';
 import {assembleApp} from '@/assemble';
 import {createNativeRig} from '@/native';

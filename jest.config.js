@@ -20,9 +20,10 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/test/native/support/installNativeModules.ts',
+        '<rootDir>/test/native/support/removeNodeBuiltins.ts',
       ],
       transformIgnorePatterns: [
-        '/node_modules/(?!.*(react-native|@react-navigation|@gorhom|@shopify|uuid))',
+        '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@gorhom|@shopify|uuid))',
       ],
       clearMocks: true,
     },

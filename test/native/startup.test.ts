@@ -28,3 +28,8 @@ test('index.js starts on the empty library', async () => {
   expect(registeredName).toBe(appName);
   expect(await screen.findByText('No shows yet')).toBeOnTheScreen();
 });
+
+test('index.js installs a TextDecoder that decodes a subarray', () => {
+  const bytes = Uint8Array.from(Buffer.from('[Café 🎭]')).subarray(1, -1);
+  expect(new TextDecoder().decode(bytes)).toBe('Café 🎭');
+});
