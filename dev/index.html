@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./browser/page.css" />
   </head>
   <body>
-    <main id="app"></main>
+    <div id="app"></div>
     <div id="stage"></div>
     <script type="module" src="./browser/main.tsx"></script>
   </body>

@@ -129,7 +129,7 @@ function createFinale(sounds: SampleSounds): SequenceSpec {
   });
   const chains = [
     [
-      createCue(0, 'Finale', playSound('Music', sounds.Finale), {
+      createCue(0, 'Last dance', playSound('Music', sounds.Finale), {
         notes: 'one GO runs the whole song',
       }),
       createCue(0, 'Fireworks', controlVideo('play', 'fireworks.mp4')),

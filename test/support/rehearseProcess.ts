@@ -11,7 +11,10 @@ type RehearseEvent = {event: string} & Record<string, unknown>;
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 /** Runs the rehearse entry point on a temporary file that holds `showFileText`. */
-export function startRehearse(showFileText: string, nodeOptions: string[] = []) {
+export function startRehearse(
+  showFileText: string,
+  nodeOptions: string[] = [],
+) {
   const directory = mkdtempSync(path.join(os.tmpdir(), 'limecue-rehearse-'));
   const showFilePath = path.join(directory, 'show.json');
   writeFileSync(showFilePath, showFileText);
@@ -28,10 +31,12 @@ export function startRehearse(showFileText: string, nodeOptions: string[] = []) 
     events.push(event);
     emitter.emit(event.event, event);
   });
-  const exited = Promise.all([text(child.stderr), once(child, 'close')]).then(([errorOutput]) => {
-    rmSync(directory, {recursive: true});
-    return {exitCode: child.exitCode, errorOutput};
-  });
+  const exited = Promise.all([text(child.stderr), once(child, 'close')]).then(
+    ([errorOutput]) => {
+      rmSync(directory, {recursive: true});
+      return {exitCode: child.exitCode, errorOutput};
+    },
+  );
 
   return {
     process: child,
@@ -44,7 +49,9 @@ export function startRehearse(showFileText: string, nodeOptions: string[] = []) 
     waitForEvent: (name: string) =>
       new Promise<RehearseEvent>((resolve, reject) => {
         emitter.once(name, resolve);
-        exited.then(({errorOutput}) => reject(new Error(`rehearse exited before "${name}": ${errorOutput}`)));
+        exited.then(({errorOutput}) =>
+          reject(new Error(`rehearse exited before "${name}": ${errorOutput}`)),
+        );
       }),
     async kill(): Promise<void> {
       child.kill('SIGKILL');

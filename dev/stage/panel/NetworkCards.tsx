@@ -65,7 +65,12 @@ export function BridgeCard({bridge}: BridgeCardProps) {
         <div className="stage-columns">
           {Object.values(bridge.lights).map(({name, state}) => (
             <div key={name} className="stage-detail">
-              <div className="stage-bulb" style={getBulbStyle(state)} />
+              <div
+                className="stage-bulb"
+                role="img"
+                aria-label={`${name} is ${state.on ? 'on' : 'off'}`}
+                style={getBulbStyle(state)}
+              />
               {name}
             </div>
           ))}
