@@ -69,6 +69,11 @@ export function getSequenceDurationMs(
   return sequenceId === null ? 0 : show.sequences[sequenceId].durationMs;
 }
 
+/** Whether playback from `positionMs` joins `chain` part-way. */
+export function spansPosition(chain: Chain, positionMs: number): boolean {
+  return chain.goPointMs < positionMs && positionMs <= chain.endMs;
+}
+
 /** The first member of `chain` that starts at or after `positionMs`, or the row after the chain. */
 export function findPendingRowIndex(
   cues: readonly Cue[],

@@ -9,7 +9,11 @@ import type {
 import {readAnchor} from '@/utils/clock';
 import {createCountdown, createFrozenAnchor, TIME_EPSILON_MS} from './anchors';
 import {findNextPlayableItem} from './transport/position';
-import {getActiveCues, getPlayhead, isRunning} from './transport/session';
+import {
+  getActiveCues,
+  getPlayhead,
+  isAnythingRunning,
+} from './transport/session';
 import type {Session} from './transport/session';
 
 /** What the transport shows while no show is open. */
@@ -33,7 +37,7 @@ function getTransportState(session: Session): TransportState {
   if (session.isPaused) {
     return 'paused';
   }
-  if (isRunning(session) || session.runningCues.length > 0) {
+  if (isAnythingRunning(session)) {
     return 'running';
   }
   return session.phase === 'stopped' || session.position.standbyCueId === null

@@ -1,7 +1,7 @@
 import {getUsedUniverses} from '@/engine/showQueries';
 import type {TransportCommand} from '@/types';
 import type {Session} from './session';
-import {getActiveCues} from './session';
+import {getActiveCues, isAnythingRunning} from './session';
 import {openSequence, openSetlist, pickStandbyCue} from './standby';
 import {
   fireStandbyChain,
@@ -28,6 +28,17 @@ function returnToTop(session: Session, nowMs: number): void {
   }
 }
 
+function resumeOrStartPlay(session: Session, nowMs: number): void {
+  const wasPaused = session.isPaused;
+  if (wasPaused) {
+    resumePlayback(session, nowMs);
+  }
+  // A pick while paused can leave nothing to resume.
+  if (!wasPaused || !isAnythingRunning(session)) {
+    startPlay(session, nowMs);
+  }
+}
+
 function startDmxOutput({show, player}: Session): void {
   const universes = getUsedUniverses(show);
   player.dmx.startUniverses(
@@ -47,9 +58,7 @@ export function applyTransportCommand(
         ? resumePlayback(session, nowMs)
         : fireStandbyChain(session, nowMs);
     case 'play':
-      return session.isPaused
-        ? resumePlayback(session, nowMs)
-        : startPlay(session, nowMs);
+      return resumeOrStartPlay(session, nowMs);
     case 'pause':
       return pausePlayback(session, nowMs);
     case 'stop':

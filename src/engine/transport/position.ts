@@ -1,4 +1,5 @@
 import dropWhile from 'lodash/dropWhile';
+import minBy from 'lodash/minBy';
 import {findRowIndex, getCues} from '@/engine/showQueries';
 import type {Id, SetlistItem, ShowDocument, ShowPosition} from '@/types';
 
@@ -9,16 +10,18 @@ export function getSetlistItems(
   return (setlistId && show.setlists[setlistId]?.items) || [];
 }
 
-/** Drops a setlist that no longer exists, and selects an item that names the position's sequence. */
+/** Drops a setlist that no longer exists, and selects the nearest item that names the position's sequence. */
 export function resolveSetlistItem(
   show: ShowDocument,
   position: ShowPosition,
 ): ShowPosition {
   const {setlistId, setlistItemId, sequenceId} = position;
-  const candidates = getSetlistItems(show, setlistId).filter(
-    item => item.sequenceId === sequenceId,
+  const items = getSetlistItems(show, setlistId);
+  const currentOrder = items.find(({id}) => id === setlistItemId)?.order ?? 0;
+  const item = minBy(
+    items.filter(candidate => candidate.sequenceId === sequenceId),
+    ({order}) => Math.abs(order - currentOrder),
   );
-  const item = candidates.find(({id}) => id === setlistItemId) ?? candidates[0];
   return {
     ...position,
     setlistId:

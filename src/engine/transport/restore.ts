@@ -120,12 +120,12 @@ interface RestorePoint {
   joinedRuns: ReadonlySet<ChainRun | null>;
 }
 
-/** Gives the stage the state that `skippedCues` would have left. */
-export function restoreStage(
+/** Restores every output but DMX. Returns the cues that count for restore, in time order. */
+export function replaySkippedCues(
   session: Session,
   point: RestorePoint,
   nowMs: number,
-): void {
+): Cue[] {
   const {show} = session;
   const {positionMs, joinedRuns} = point;
   const skippedCues = [...point.skippedCues].sort(
@@ -170,5 +170,15 @@ export function restoreStage(
   }
   // A replayed fade cue may have brought the end of a joined sound forward.
   sortRunningCues(session);
-  restoreDmx(session, restorableCues, positionMs, nowMs);
+  return restorableCues;
+}
+
+/** Gives the stage the state that `point.skippedCues` would have left. */
+export function restoreStage(
+  session: Session,
+  point: RestorePoint,
+  nowMs: number,
+): void {
+  const restorableCues = replaySkippedCues(session, point, nowMs);
+  restoreDmx(session, restorableCues, point.positionMs, nowMs);
 }

@@ -1,11 +1,15 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
-import takeWhile from 'lodash/takeWhile';
 import {getChainIndex} from '@/document/chains';
 import type {Chain} from '@/document/chains';
 import {createRunningAnchor, getDeadlineMs} from '@/engine/anchors';
-import {findPendingRowIndex, isFadeCue, isSoundCue} from '@/engine/showQueries';
+import {
+  findPendingRowIndex,
+  isFadeCue,
+  isSoundCue,
+  spansPosition,
+} from '@/engine/showQueries';
 import type {Cue, FiredCue, TimeAnchor} from '@/types';
 import {readAnchor} from '@/utils/clock';
 import {getActiveCues} from './session';
@@ -42,7 +46,7 @@ export function startRun(
   };
   session.runByChain.set(chain, run);
   session.followedRun = run;
-  session.lastGoCueId = run.cues[chain.headIndex].id;
+  session.lastPassedCueId = run.cues[chain.headIndex].id;
   if (skipFiredCues(run)) {
     session.pendingRuns.push(run);
   }
@@ -56,12 +60,10 @@ export function startRunsAcross(
   positionMs: number,
 ): ChainRun[] {
   const cues = getActiveCues(session);
-  return takeWhile(
-    getChainIndex(cues).chains,
-    chain => chain.goPointMs < positionMs,
-  )
-    .filter(
-      chain => positionMs <= chain.endMs && !session.runByChain.has(chain),
+  return getChainIndex(cues)
+    .chains.filter(
+      chain =>
+        spansPosition(chain, positionMs) && !session.runByChain.has(chain),
     )
     .map(chain =>
       startRun(

@@ -54,6 +54,8 @@ export interface Session {
    * start, and `started` from the sequence's first GO or Play.
    */
   phase: 'stopped' | 'cued' | 'started';
+  /** The active sequence has had a GO or Play since standby moved to it, or to its setlist item. */
+  hasItemFired: boolean;
   isPaused: boolean;
   /** The playhead was moved while paused, so resuming restarts from it. */
   isSeekPending: boolean;
@@ -73,8 +75,8 @@ export interface Session {
   /** Leaves out Send now. */
   runningCueById: Map<Id, RunningCue>;
   firedCueIds: Set<Id>;
-  /** The head of the newest run. A pick in or before its chain is backward. */
-  lastGoCueId: Id | null;
+  /** A cue of the last chain that was started or sought past. A pick in or before that chain is backward. */
+  lastPassedCueId: Id | null;
   currentCueId: Id | null;
   lastVideoCue: RunningCue | null;
 
@@ -97,6 +99,7 @@ export function createSession(
   return {
     ...options,
     phase: 'stopped',
+    hasItemFired: false,
     isPaused: false,
     isSeekPending: false,
     isRestorePending: position.standbyCueId !== (firstCue?.id ?? null),
@@ -108,7 +111,7 @@ export function createSession(
     runningCues: [],
     runningCueById: new Map(),
     firedCueIds: new Set(),
-    lastGoCueId: null,
+    lastPassedCueId: null,
     currentCueId: null,
     lastVideoCue: null,
     stoppedPlayheadMs: 0,
@@ -158,6 +161,11 @@ export function isRunning(session: Session): boolean {
     session.runByChain.size > 0 ||
     session.runningCueById.size > 0
   );
+}
+
+/** Like `isRunning`, but Send now counts. */
+export function isAnythingRunning(session: Session): boolean {
+  return isRunning(session) || session.runningCues.length > 0;
 }
 
 export function clearFiredCues(session: Session): void {

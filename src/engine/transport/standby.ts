@@ -6,7 +6,7 @@ import type {Id, SetlistItem} from '@/types';
 import {readAnchor} from '@/utils/clock';
 import {findNextPlayableItem, resolveSetlistItem} from './position';
 import {clearFiredCues, getActiveCues, isRunning} from './session';
-import type {ChainRun, Session} from './session';
+import type {Session} from './session';
 
 export function setStandbyCue(session: Session, standbyCueId: Id | null): void {
   session.position = {...session.position, standbyCueId};
@@ -38,6 +38,7 @@ export function leavePlayMode(session: Session, nowMs: number): void {
 
 /** Makes `sequenceId` the active sequence, with its first cue on standby. */
 export function standBySequence(session: Session, sequenceId: Id | null): void {
+  session.hasItemFired &&= sequenceId === session.position.sequenceId;
   session.position = resolveSetlistItem(session.show, {
     ...session.position,
     sequenceId,
@@ -54,12 +55,13 @@ export function standBySequence(session: Session, sequenceId: Id | null): void {
 
 export function standByItem(session: Session, item: SetlistItem): void {
   session.position = {...session.position, setlistItemId: item.id};
+  session.hasItemFired = false;
   standBySequence(session, item.sequenceId);
 }
 
-export function findFinalRun(session: Session): ChainRun | undefined {
+function isFinalChainRunning(session: Session): boolean {
   const {chains} = getChainIndex(getActiveCues(session));
-  return session.runByChain.get(chains[chains.length - 1]);
+  return session.runByChain.has(chains[chains.length - 1]);
 }
 
 /** Moves standby to the next setlist item once the final chain has ended. */
@@ -69,7 +71,8 @@ export function advanceSetlist(session: Session): void {
     position.standbyCueId !== null ||
     phase !== 'started' ||
     play ||
-    findFinalRun(session)
+    session.isSeekPending ||
+    isFinalChainRunning(session)
   ) {
     return;
   }
@@ -85,12 +88,17 @@ export function advanceSetlist(session: Session): void {
 
 function isForwardPick(session: Session, rowIndex: number): boolean {
   const cues = getActiveCues(session);
-  const lastGoIndex = findRowIndex(cues, session.lastGoCueId) ?? Infinity;
+  const {lastPassedCueId} = session;
+  // If that cue was deleted the direction is unknown, and a restore is the safe choice.
+  const lastPassedIndex =
+    lastPassedCueId === null
+      ? -1
+      : findRowIndex(cues, lastPassedCueId) ?? Infinity;
   const chain = getChainIndex(cues).chainByRowIndex[rowIndex];
   return (
     session.phase === 'started' &&
     !session.isSeekPending &&
-    chain.headIndex > lastGoIndex &&
+    chain.headIndex > lastPassedIndex &&
     !session.runByChain.has(chain) &&
     !session.firedCueIds.has(cues[rowIndex].id)
   );

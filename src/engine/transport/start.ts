@@ -14,7 +14,7 @@ import {
 } from '@/engine/showQueries';
 import type {Cue, TimeAnchor} from '@/types';
 import {readAnchor} from '@/utils/clock';
-import {restoreStage, rewindToRow} from './restore';
+import {replaySkippedCues, restoreStage, rewindToRow} from './restore';
 import {
   cancelCues,
   removeRunIfEnded,
@@ -27,6 +27,7 @@ import {
   captureEntryLevels,
   getActiveCues,
   getPlayhead,
+  isAnythingRunning,
   isRunning,
 } from './session';
 import type {Session} from './session';
@@ -38,6 +39,7 @@ const SEEK_FADE_MS = 20;
 
 function markSequenceStarted(session: Session): void {
   captureEntryLevels(session);
+  session.hasItemFired = true;
   session.phase = 'started';
   session.isRestorePending = false;
   session.isSeekPending = false;
@@ -79,13 +81,16 @@ export function fireStandbyChain(session: Session, nowMs: number): void {
     rowIndex,
     createRunningAnchor(positionMs, nowMs),
   );
+  const joinedRuns = new Set([run]);
   if (isRestorePending) {
     const skippedCues = getCuesBeforeRow(session, rowIndex);
-    restoreStage(
-      session,
-      {positionMs, skippedCues, joinedRuns: new Set([run])},
-      nowMs,
-    );
+    restoreStage(session, {positionMs, skippedCues, joinedRuns}, nowMs);
+  } else if (rowIndex > chain.headIndex) {
+    // A forward pick restores nothing, but the chain's own audio still joins.
+    const skippedCues = cues
+      .slice(chain.headIndex, rowIndex)
+      .filter(cue => cue.kind === 'audio');
+    replaySkippedCues(session, {positionMs, skippedCues, joinedRuns}, nowMs);
   }
   removeRunIfEnded(session, run, nowMs);
   standByNextHead(session, chain.lastIndex + 1);
@@ -109,9 +114,9 @@ function startFromPosition(
   markSequenceStarted(session);
   session.play = isPlayMode ? {playhead, nextHeadIndex} : null;
   session.stoppedPlayheadMs = positionMs;
-  session.lastGoCueId = null;
 
   const joinedRuns = startRunsAcross(session, playhead, positionMs);
+  session.lastPassedCueId = cues[nextHeadIndex - 1]?.id ?? null;
   const skippedCues = cues
     .slice(0, nextHeadIndex)
     .filter(cue => cue.startMs < positionMs);
@@ -196,10 +201,7 @@ function replaceClocks(
 }
 
 export function pausePlayback(session: Session, nowMs: number): void {
-  if (
-    !session.isPaused &&
-    (isRunning(session) || session.runningCues.length > 0)
-  ) {
+  if (!session.isPaused && isAnythingRunning(session)) {
     session.isPaused = true;
     replaceClocks(session, anchor => freezeAnchor(anchor, nowMs));
     session.player.pauseOutputs(nowMs);

@@ -1,13 +1,19 @@
+import {getChainIndex} from '@/document/chains';
 import {freezeAnchor} from '@/engine/anchors';
+import {spansPosition} from '@/engine/showQueries';
 import type {Id, SetlistItem} from '@/types';
 import {readAnchor} from '@/utils/clock';
 import {findAdjacentItem, getSetlistItems} from './position';
 import {cancelCues} from './runs';
-import {captureEntryLevels, clearFiredCues, getPlayhead} from './session';
+import {
+  captureEntryLevels,
+  clearFiredCues,
+  getActiveCues,
+  getPlayhead,
+} from './session';
 import type {Session} from './session';
 import {
   advanceSetlist,
-  findFinalRun,
   leavePlayMode,
   setStandbyCue,
   standByItem,
@@ -16,13 +22,27 @@ import {
 
 export const STOP_FADE_MS = 500;
 
+/** The head of the final chain, if stopping cuts that chain short and no other cue was picked. */
+function findUnfinishedFinalHeadId(session: Session): Id | null {
+  const cues = getActiveCues(session);
+  const finalChain = getChainIndex(cues).chains.at(-1);
+  if (!finalChain) {
+    return null;
+  }
+  const isUnfinished = session.isSeekPending
+    ? spansPosition(finalChain, session.stoppedPlayheadMs)
+    : session.runByChain.has(finalChain) &&
+      session.position.standbyCueId === null;
+  return isUnfinished ? cues[finalChain.headIndex].id : null;
+}
+
 /** Cancels every run and running cue, and keeps the position. */
 function stopTransport(
   session: Session,
   audioFadeMs: number,
   nowMs: number,
 ): void {
-  const finalRun = findFinalRun(session);
+  const finalHeadId = findUnfinishedFinalHeadId(session);
   const wasPlayMode = session.play !== null;
   const playheadMs = Math.round(readAnchor(getPlayhead(session), nowMs));
   leavePlayMode(session, nowMs);
@@ -37,8 +57,8 @@ function stopTransport(
   session.stoppedPlayheadMs = playheadMs;
   session.elapsed = freezeAnchor(session.elapsed, nowMs);
 
-  if (finalRun && session.position.standbyCueId === null) {
-    setStandbyCue(session, finalRun.cues[finalRun.chain.headIndex].id);
+  if (finalHeadId !== null) {
+    setStandbyCue(session, finalHeadId);
     session.isRestorePending = true;
   }
   advanceSetlist(session);
@@ -71,10 +91,8 @@ function moveToItem(
   if (!item) {
     return;
   }
-  const hasCurrentItemFired =
-    session.entry?.sequenceId === session.position.sequenceId;
   // Standby can reach the next item while a long chain of the previous one still runs.
-  if (hasCurrentItemFired || session.runByChain.size > 0) {
+  if (session.hasItemFired || session.runByChain.size > 0) {
     // Before the stop, so that levels which Stop would release fade with the rest.
     session.player.fadeOutDmx(STOP_FADE_MS, nowMs);
     stopPlayback(session, nowMs);
