@@ -20,7 +20,6 @@ import {createBleScanner} from './ble/scanner';
 import {createConnectionTracker} from './connectionState';
 import {createDeviceController} from './deviceController';
 import {createDevicePools, listSessions} from './devicePools';
-import {createKeyCleanup} from './hue/keyCleanup';
 import {listenToKeyboards} from './remotes/keyboardInput';
 import {createPressDispatcher} from './remotes/pressDispatcher';
 import {createOutputRouter} from './router';
@@ -72,7 +71,6 @@ export function createServices(options: ServicesOptions): Services {
   const scanner = createBleScanner({rig, scheduler, permission});
   const connector = createBleConnector({rig, scheduler, permission});
   const artnetListener = createArtnetListener(rig.udp);
-  const keyCleanup = createKeyCleanup(rig.secrets);
   const dispatcher = createPressDispatcher(options.onRemoteAction);
   const context = {rig, scheduler, connection, log, scanner, dispatcher};
   const pools = createDevicePools({...context, artnetListener, connector});
@@ -125,7 +123,6 @@ export function createServices(options: ServicesOptions): Services {
       dispatcher.setBindings(remoteBindings);
       if (nextDevices !== devices) {
         devices = nextDevices;
-        keyCleanup.trackDevices(devices);
         syncSessions();
       }
     },
@@ -143,7 +140,6 @@ export function createServices(options: ServicesOptions): Services {
         ];
       } else {
         subscriptions.forEach(unsubscribe => unsubscribe());
-        keyCleanup.deleteUnusedKeys();
       }
       syncSessions();
     },

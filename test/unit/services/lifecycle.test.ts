@@ -94,21 +94,6 @@ test('a removed device has no health entry', async () => {
   expect(connectionStates.at(-1).healthByDeviceId).toEqual({});
 });
 
-test('a removed bridge’s key is deleted when the show closes', async () => {
-  const {rig, setDevices, setActive} = await startServices([DEVICES.bulb]);
-  setDevices({}, {});
-  setActive(false);
-  expect(rig.secrets.values.size).toBe(0);
-});
-
-test('a bridge whose removal was undone keeps its key', async () => {
-  const {rig, setDevices, setActive} = await startServices([DEVICES.bulb]);
-  setDevices({}, {});
-  setDevices({[DEVICES.bulb.id]: DEVICES.bulb}, {});
-  setActive(false);
-  expect(rig.secrets.values.size).toBe(1);
-});
-
 test('cues and polls on healthy devices report no connection change', async () => {
   const services = await startServices(ALL_DEVICES);
   const changeCount = services.connectionStates.length;

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import {deleteDevice} from '@/document/edits';
 import {FAKE_BRIDGE_KEY} from '../../fakes/fakeHttp';
 import {buildChain, buildDevice} from '../../support/builders';
 import {
@@ -128,4 +129,34 @@ test('the bridge’s key reaches no document, show file, status or log', async (
   expect(app.getLogEntries()).toHaveLength(4);
   expect(JSON.stringify(rig.http.requests)).toContain(FAKE_BRIDGE_KEY);
   expect(JSON.stringify(exposedData)).not.toContain(FAKE_BRIDGE_KEY);
+});
+
+describe('a bridge that was removed before the show closed', () => {
+  async function removeBridgeAndCloseShow() {
+    const app = await startAppWithDevices({
+      cues: [buildSendableCue('bulb', '1')],
+    });
+    const document = app.stores.document.getState();
+    const bridge = app.findDevice('bulb');
+    document.applyEdit(deleteDevice({deviceId: bridge.id}));
+    document.closeShow();
+    await app.advanceBy(0);
+    return {app, document, bridge};
+  }
+
+  test('is still paired after reopening and undoing', async () => {
+    const {app, document} = await removeBridgeAndCloseShow();
+    document.openShow(document.workspace.openShow.show.id);
+    document.undo();
+    app.dispatch('go');
+    await app.advanceBy(1000);
+    expect(app.getLogEntries()).toMatchObject([{ok: true}]);
+  });
+
+  test('loses its key once the history starts again', async () => {
+    const {app, document, bridge} = await removeBridgeAndCloseShow();
+    document.createShow('Other');
+    await app.advanceBy(0);
+    expect(app.rig.secrets.values.has(bridge.credential)).toBe(false);
+  });
 });
