@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import set from 'lodash/set';
+import times from 'lodash/times';
 
 import {MAX_CUES_PER_SEQUENCE, MAX_SHOW_FILE_BYTES} from '@/config/limits';
 import {catchUserError} from '@/utils/errors';
@@ -99,11 +100,6 @@ test.each([
     'cannot be larger than 64 MB',
   ],
   [
-    'a file too dense to hold in memory',
-    () => `[${'[],'.repeat(1_000_000)}[]]`,
-    'more values than a show can have',
-  ],
-  [
     'a sequence with too many cues',
     () =>
       setValue(
@@ -114,6 +110,37 @@ test.each([
   ],
 ])('%s is refused', (_name, createText, message) => {
   expect(getRefusal(createText())).toContain(message);
+});
+
+describe('without being parsed', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  const addField = json => MINIMAL_FILE.replace('{', `{"extra":${json},`);
+  const createObjectJson = fieldCount =>
+    `{${times(fieldCount, index => `"field${index}":0`).join()}}`;
+
+  test.each([
+    [
+      'JSON of another format',
+      () => createObjectJson(3),
+      'not a Limecue show file',
+    ],
+    [
+      'a file too dense to hold in memory',
+      () => addField(`[${'[],'.repeat(1_000_000)}[]]`),
+      'more values than a show can have',
+    ],
+    [
+      'a file with 200,000 different field names',
+      () => addField(createObjectJson(200_000)),
+      'more values than a show can have',
+    ],
+  ])('%s is refused', (_name, createText, message) => {
+    const text = createText();
+    const parse = jest.spyOn(JSON, 'parse');
+    expect(getRefusal(text)).toContain(message);
+    expect(parse).not.toHaveBeenCalled();
+  });
 });
 
 function listPaths(value, path = []) {
