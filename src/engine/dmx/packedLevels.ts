@@ -9,6 +9,7 @@ const PROGRESS_STEP_COUNT = 256;
 /** Bytes 0 and 2 of a word. Each has a free byte above it for the fraction of a blend. */
 const EVEN_BYTES = 0x00ff00ff;
 const ODD_BYTES = ~EVEN_BYTES;
+const ALL_BYTES = ~0;
 /** One half for each of two levels in 8.8 fixed point, so that truncation rounds to nearest. */
 const ROUNDING_BIAS = 0x00800080;
 
@@ -63,7 +64,7 @@ export function packLevels(
 export function packUniverse(universeWords: Int32Array): PackedLevels {
   return Array.from(universeWords, (levels, wordIndex) => ({
     wordIndex,
-    mask: ~0,
+    mask: ALL_BYTES,
     levels,
   }));
 }
@@ -96,19 +97,25 @@ export function createPackedRamp(
 }
 
 /** `progress` runs from 0 to 1. */
+export function getRampStep(progress: number): number {
+  return Math.round(progress * PROGRESS_STEP_COUNT);
+}
+
 export function writeRamp(
   output: Int32Array,
   ramp: PackedRamp,
-  progress: number,
+  step: number,
 ): void {
-  const step = Math.round(progress * PROGRESS_STEP_COUNT);
   for (let index = ramp.length - 1; index >= 0; index--) {
     const {wordIndex, mask, evenStart, evenDelta, oddStart, oddDelta} =
       ramp[index];
     const levels =
       (((evenStart + evenDelta * step) >> 8) & EVEN_BYTES) |
       ((oddStart + oddDelta * step) & ODD_BYTES);
-    output[wordIndex] = (output[wordIndex] & ~mask) | (levels & mask);
+    output[wordIndex] =
+      mask === ALL_BYTES
+        ? levels
+        : (output[wordIndex] & ~mask) | (levels & mask);
   }
 }
 

@@ -6,6 +6,7 @@ import {
   createChannelMask,
   createPackedRamp,
   createUniverseWords,
+  getRampStep,
   omitChannels,
   writeLevels,
   writeRamp,
@@ -23,6 +24,8 @@ interface Layer {
   owner: LayerOwner;
   /** Only the channels that no later cue has taken. */
   ramp: PackedRamp;
+  /** The step of `ramp` in the newest frame. */
+  step: number;
 }
 
 export type UniverseMixer = ReturnType<typeof createUniverseMixer>;
@@ -34,8 +37,12 @@ export function hasLayerEnded(
   return elapsedMs + TIME_EPSILON_MS >= definition.durationMs;
 }
 
+function getLayerStep({definition}: Layer, elapsedMs: number): number {
+  return getRampStep(definition.getProgress(elapsedMs));
+}
+
 function writeLayer(output: Int32Array, layer: Layer, elapsedMs: number): void {
-  writeRamp(output, layer.ramp, layer.definition.getProgress(elapsedMs));
+  writeRamp(output, layer.ramp, getLayerStep(layer, elapsedMs));
 }
 
 function isInstantChange(definition: LayerDefinition): boolean {
@@ -50,12 +57,14 @@ export function createUniverseMixer() {
   const frameWords = createUniverseWords();
   const frame = new Uint8Array(frameWords.buffer);
   let layers: readonly Layer[] = [];
+  let isFrameStale = false;
 
   function removeLayer(layer: Layer, elapsedMs: number): void {
     if (!layer.definition.isTemporary) {
       writeLayer(heldWords, layer, elapsedMs);
     }
     layers = layers.filter(other => other !== layer);
+    isFrameStale = true;
   }
 
   function removeChannelsFromLayers(channels: PackedLevels): void {
@@ -67,18 +76,25 @@ export function createUniverseMixer() {
     }
   }
 
+  function advanceLayer(layer: Layer, atMs: number): void {
+    const elapsedMs = readAnchor(layer.owner.elapsed, atMs);
+    const step = getLayerStep(layer, elapsedMs);
+    if (hasLayerEnded(layer.definition, elapsedMs)) {
+      removeLayer(layer, elapsedMs);
+    } else if (step !== layer.step) {
+      layer.step = step;
+      isFrameStale = true;
+    }
+  }
+
   /** Also removes the layers that have ended. The next call overwrites the returned array. */
   function renderFrame(atMs: number): Uint8Array {
-    frameWords.set(heldWords);
-    for (const layer of layers) {
-      const elapsedMs = readAnchor(layer.owner.elapsed, atMs);
-      const hasEnded = hasLayerEnded(layer.definition, elapsedMs);
-      if (hasEnded) {
-        removeLayer(layer, elapsedMs);
-      }
-      if (!hasEnded || !layer.definition.isTemporary) {
-        writeLayer(frameWords, layer, elapsedMs);
-      }
+    layers.forEach(layer => advanceLayer(layer, atMs));
+    // A slow or paused fade stays on one step for several frames.
+    if (isFrameStale) {
+      isFrameStale = false;
+      frameWords.set(heldWords);
+      layers.forEach(({ramp, step}) => writeRamp(frameWords, ramp, step));
     }
     return frame;
   }
@@ -86,6 +102,7 @@ export function createUniverseMixer() {
   function setLevels(levels: PackedLevels): void {
     removeChannelsFromLayers(levels);
     writeLevels(heldWords, levels);
+    isFrameStale = true;
   }
 
   function addLayer(
@@ -103,7 +120,8 @@ export function createUniverseMixer() {
     if (!isTemporary) {
       removeChannelsFromLayers(target);
     }
-    layers = [...layers, {definition, owner, ramp}];
+    layers = [...layers, {definition, owner, ramp, step: 0}];
+    isFrameStale = true;
   }
 
   /** Holds or releases the layer of `owner`. Returns false if it has none. */

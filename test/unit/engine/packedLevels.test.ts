@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   createPackedRamp,
+  getRampStep,
   packLevels,
   writeRamp,
 } from '@/engine/dmx/packedLevels';
@@ -21,7 +22,11 @@ const channelsArbitrary = fc
 function measureFadeError(startLevels, channels, progress) {
   const frame = Uint8Array.from(startLevels);
   const words = new Int32Array(frame.buffer);
-  writeRamp(words, createPackedRamp(words, packLevels(channels)), progress);
+  writeRamp(
+    words,
+    createPackedRamp(words, packLevels(channels)),
+    getRampStep(progress),
+  );
   const errors = startLevels.map((startLevel, index) => {
     const targetLevel = channels[index + 1] ?? startLevel;
     return Math.abs(
