@@ -8,7 +8,8 @@ import type {
 import {createCuePlayer} from './cuePlayer';
 import type {CuePlayerOptions} from './cuePlayer';
 import {createDeadlineTimer} from './deadlineTimer';
-import {prepareDmxCues} from './dmx/layers';
+import {prepareDmxCue} from './dmx/layers';
+import {createLevelPreloader} from './dmx/levelPreloader';
 import {createUpdateTracker} from './snapshot';
 import {applyTransportCommand} from './transport/commands';
 import {
@@ -22,7 +23,11 @@ import {
   getNextStartAtMs,
   runDueEvents,
 } from './transport/sequencer';
-import {createSession, getOutputRateHz} from './transport/session';
+import {
+  createSession,
+  getActiveCues,
+  getOutputRateHz,
+} from './transport/session';
 import type {Session} from './transport/session';
 import {updateShow} from './transport/showUpdate';
 import {stopPlayback} from './transport/stop';
@@ -50,6 +55,7 @@ export function createEngine(options: EngineOptions): Engine {
   const {clock, scheduler, outputs, onUpdate} = options;
   const updateTracker = createUpdateTracker();
   const videoPreloader = createVideoPreloader(outputs);
+  const levelPreloader = createLevelPreloader(options);
   const onDeadline = () => advancePlayback(clock.now());
   const startTimer = createDeadlineTimer({
     schedule: scheduler.schedulePreciseAt,
@@ -82,9 +88,10 @@ export function createEngine(options: EngineOptions): Engine {
       runDueEvents(session, nowMs);
       player.audio.setUpcomingSounds(findUpcomingSounds(session));
       player.audio.updateVoices();
-      prepareDmxCues(findUpcomingRows(session));
+      findUpcomingRows(session).forEach(prepareDmxCue);
       player.setOutputRate(getOutputRateHz(session), nowMs);
     }
+    levelPreloader.preloadLevels(session ? getActiveCues(session) : []);
     // A show that has only been opened sends nothing, not even a preload.
     videoPreloader.preloadClips(
       session && (session.phase !== 'stopped' || session.entry !== null)

@@ -36,11 +36,11 @@ function getPackedLevels(payload: DmxPayload): PackedLevels {
   return packedLevels;
 }
 
-/** Packs the levels of `cues` before they are due. */
-export function prepareDmxCues(cues: readonly Cue[]): void {
-  cues
-    .filter(cue => cue.kind === 'dmx')
-    .forEach(cue => getPackedLevels(cue.payload));
+/** Packs the levels of `cue`, if it has any, before they are needed. */
+export function prepareDmxCue(cue: Cue): void {
+  if (cue.kind === 'dmx') {
+    getPackedLevels(cue.payload);
+  }
 }
 
 export function defineFadeLayer(

@@ -1,5 +1,6 @@
+import times from 'lodash/times';
 import {buildDmxCue, buildOscCue, buildShowAtRate} from './cues';
-import {sampleAt, startEngine} from './harness';
+import {openEngine, sampleAt, startEngine} from './harness';
 
 /** Plays `cues` at 40 Hz, and reads channel 1 at each of `times`. */
 async function playLevels(cues, times) {
@@ -175,4 +176,22 @@ describe('DMX frames', () => {
     await engine.advanceTo(20_000);
     expect(engine.getSentIds()).toEqual(['1']);
   });
+});
+
+test('a restore reads no cue’s channels once the show has been open for a moment', async () => {
+  const readLevel = jest.fn(() => 255);
+  const channels = Object.defineProperty({}, 1, {
+    enumerable: true,
+    get: readLevel,
+  });
+  const cues = times(100, index =>
+    buildDmxCue(`${index}`, index * 1000, channels),
+  );
+  const engine = await openEngine({cues});
+  await engine.advanceTo(100);
+  readLevel.mockClear();
+  await engine.dispatch('seek', {positionMs: 90_500});
+  await engine.dispatch('play');
+  expect(engine.getLevel(1)).toBe(255);
+  expect(readLevel).not.toHaveBeenCalled();
 });
