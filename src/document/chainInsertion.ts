@@ -16,7 +16,7 @@ import {
  * added at that time joins: the latest one that has starts on both sides of it.
  * A follow on the last row takes the first cue added at or after that row.
  */
-function createHostFinder(
+function createEnclosingChainFinder(
   cues: readonly Cue[],
 ): (startMs: number) => Chain | undefined {
   const {chains} = getChainIndex(cues);
@@ -51,30 +51,30 @@ export function insertChainsByTime(
   cues: readonly Cue[],
   newChains: readonly ChainMembers[],
 ): readonly Cue[] {
-  const findHost = createHostFinder(cues);
-  const joiningByHost = new Map<Chain, ChainMembers[]>();
+  const findEnclosingChain = createEnclosingChainFinder(cues);
+  const insertionsByChain = new Map<Chain, ChainMembers[]>();
   const added: AddedChain[] = [];
   newChains
     .slice()
     .sort((a, b) => a[0].startMs - b[0].startMs)
     .forEach(members => {
-      const host = findHost(members[0].startMs);
-      if (host) {
-        const joining = joiningByHost.get(host) ?? [];
-        joining.push(members);
-        joiningByHost.set(host, joining);
+      const enclosingChain = findEnclosingChain(members[0].startMs);
+      if (enclosingChain) {
+        const insertions = insertionsByChain.get(enclosingChain) ?? [];
+        insertions.push(members);
+        insertionsByChain.set(enclosingChain, insertions);
       } else {
         added.push({members, tieBreakIndex: cues.length});
       }
     });
-  joiningByHost.forEach((joining, host) => {
-    const members = getChainMembers(cues, host);
+  insertionsByChain.forEach((insertions, enclosingChain) => {
+    const members = getChainMembers(cues, enclosingChain);
     added.push({
-      members: derivePreWaits(members.concat(joining.flat()), members),
-      tieBreakIndex: host.headIndex,
+      members: derivePreWaits(members.concat(insertions.flat()), members),
+      tieBreakIndex: enclosingChain.headIndex,
     });
   });
-  return replaceChains(cues, Array.from(joiningByHost.keys()), added);
+  return replaceChains(cues, Array.from(insertionsByChain.keys()), added);
 }
 
 function getMidpointMs(fromMs: number, toMs: number): number {
@@ -97,11 +97,11 @@ function fitChains(
     spanMs = Math.max(spanMs, getGoPointMs(members) - firstGoPointMs);
     return spanMs;
   });
-  const roomMs = limitMs - fromMs;
+  const availableMs = limitMs - fromMs;
   const scale =
-    spanMs === 0 || spanMs < roomMs
+    spanMs === 0 || spanMs < availableMs
       ? 1
-      : (roomMs - roomMs / chains.length) / spanMs;
+      : (availableMs - availableMs / chains.length) / spanMs;
   return chains.map((members, index) => {
     const goPointMs = fromMs + Math.floor(offsetsMs[index] * scale);
     return shiftChain(members, goPointMs - getGoPointMs(members));
@@ -170,15 +170,15 @@ export function insertChainsAfterRow(
   if (afterRowIndex < 0 || cues[afterRowIndex].follow === 'none') {
     return insertBetweenChains(cues, newChains, afterRowIndex);
   }
-  const host = getChainIndex(cues).chainByRowIndex[afterRowIndex];
+  const enclosingChain = getChainIndex(cues).chainByRowIndex[afterRowIndex];
   const members = joinBetweenMembers(
-    cues.slice(host.headIndex, afterRowIndex + 1),
+    cues.slice(enclosingChain.headIndex, afterRowIndex + 1),
     newChains,
-    cues.slice(afterRowIndex + 1, host.lastIndex + 1),
+    cues.slice(afterRowIndex + 1, enclosingChain.lastIndex + 1),
   );
   return replaceChains(
     cues,
-    [host],
-    [{members, tieBreakIndex: host.headIndex}],
+    [enclosingChain],
+    [{members, tieBreakIndex: enclosingChain.headIndex}],
   );
 }

@@ -1,6 +1,6 @@
 import type {Cue, Id} from '@/types';
 
-import {type Chain, getChainIndex} from './chains';
+import {type Chain, findChain, getChainIndex} from './chains';
 import {
   type ChainMembers,
   deriveStarts,
@@ -27,14 +27,7 @@ export function findChains(
   cues: readonly Cue[],
   cueIds: readonly Id[],
 ): Chain[] {
-  const {chainByRowIndex, rowIndexByCueId} = getChainIndex(cues);
-  const chains = new Set<Chain>();
-  cueIds.forEach(cueId => {
-    const rowIndex = rowIndexByCueId.get(cueId);
-    if (rowIndex !== undefined) {
-      chains.add(chainByRowIndex[rowIndex]);
-    }
-  });
+  const chains = new Set(cueIds.flatMap(cueId => findChain(cues, cueId) ?? []));
   return Array.from(chains).sort((a, b) => a.headIndex - b.headIndex);
 }
 

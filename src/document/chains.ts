@@ -9,7 +9,7 @@ export interface Chain {
   endMs: number;
 }
 
-export interface ChainIndex {
+interface ChainIndex {
   chains: readonly Chain[];
   chainByRowIndex: readonly Chain[];
   rowIndexByCueId: ReadonlyMap<Id, number>;
@@ -51,4 +51,24 @@ export function getChainIndex(cues: readonly Cue[]): ChainIndex {
     indexCache.set(cues, chainIndex);
   }
   return chainIndex;
+}
+
+export function findRowIndex(
+  cues: readonly Cue[],
+  cueId: Id | null,
+): number | undefined {
+  return cueId === null
+    ? undefined
+    : getChainIndex(cues).rowIndexByCueId.get(cueId);
+}
+
+export function findChain(cues: readonly Cue[], cueId: Id): Chain | undefined {
+  const rowIndex = findRowIndex(cues, cueId);
+  return rowIndex === undefined
+    ? undefined
+    : getChainIndex(cues).chainByRowIndex[rowIndex];
+}
+
+export function isHeadRow(cues: readonly Cue[], rowIndex: number): boolean {
+  return getChainIndex(cues).chainByRowIndex[rowIndex].headIndex === rowIndex;
 }

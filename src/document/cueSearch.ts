@@ -2,7 +2,7 @@ import deburr from 'lodash/deburr';
 
 import type {Cue, Id, ShowDocument} from '@/types';
 
-import {getChainIndex} from './chains';
+import {findRowIndex} from './chains';
 
 const searchTextCache = new WeakMap<Cue, string>();
 
@@ -43,7 +43,7 @@ export function searchCues(
 /** Looks in every sequence. */
 export function findCue(show: ShowDocument, cueId: Id): Cue | null {
   for (const cues of Object.values(show.cuesBySequenceId)) {
-    const rowIndex = getChainIndex(cues).rowIndexByCueId.get(cueId);
+    const rowIndex = findRowIndex(cues, cueId);
     if (rowIndex !== undefined) {
       return cues[rowIndex];
     }

@@ -10,6 +10,7 @@ import type {
   ShowDocument,
   VideoPayload,
 } from '@/types';
+import {formatNumberRanges} from '@/utils/numberRanges';
 
 import {findCue} from './cueSearch';
 
@@ -31,19 +32,10 @@ function formatPercent(value: number, maxValue: number): string {
 
 /** `channels` are ascending. Consecutive ones merge: "Ch 1-6, 12". */
 function describeChannels(channels: readonly number[]): string {
-  const ranges: string[] = [];
-  let firstChannel = channels[0];
-  channels.forEach((channel, index) => {
-    if (channels[index + 1] !== channel + 1) {
-      ranges.push(
-        firstChannel === channel ? `${channel}` : `${firstChannel}-${channel}`,
-      );
-      firstChannel = channels[index + 1];
-    }
-  });
-  return ranges.length > MAX_LISTED_CHANNEL_RANGES
+  const rangesText = formatNumberRanges(channels);
+  return rangesText.split(',').length > MAX_LISTED_CHANNEL_RANGES
     ? `${channels.length} channels`
-    : `Ch ${ranges.join(', ')}`;
+    : `Ch ${rangesText}`;
 }
 
 function describeDmx({

@@ -1,7 +1,6 @@
 import {decodeOscPacket} from '@/protocols/osc';
 import type {ReceivedOscMessage} from '@/protocols/osc';
 import type {
-  CancelTimer,
   RecordedTake,
   RecorderState,
   Result,
@@ -10,6 +9,7 @@ import type {
   UdpSocket,
   UdpTransport,
 } from '@/types';
+import {createTimer} from '@/utils/timer';
 import {createTakeBuffer, readNumericValue} from './takeBuffer';
 
 const PUBLISH_INTERVAL_MS = 100;
@@ -111,11 +111,10 @@ export function createCurveRecorder({
   onChange,
 }: CurveRecorderOptions): CurveRecorder {
   let activeRecording: Recording | null = null;
-  let cancelPublish: CancelTimer | null = null;
+  const publishTimer = createTimer(scheduler, publishState);
 
   function publishState(): void {
-    cancelPublish?.();
-    cancelPublish = null;
+    publishTimer.stop();
     onChange(
       activeRecording?.socket
         ? readState(activeRecording)
@@ -124,10 +123,7 @@ export function createCurveRecorder({
   }
 
   function schedulePublish(): void {
-    cancelPublish ??= scheduler.scheduleAfter(
-      PUBLISH_INTERVAL_MS,
-      publishState,
-    );
+    publishTimer.startIfStopped(PUBLISH_INTERVAL_MS);
   }
 
   function cancel(): void {

@@ -1,4 +1,4 @@
-import {getChainIndex} from '@/document/chains';
+import {getChainIndex, isHeadRow} from '@/document/chains';
 import type {Chain} from '@/document/chains';
 import {getDmxUniverse} from '@/document/cueReferences';
 import type {Cue, Id, ShowDocument} from '@/types';
@@ -10,26 +10,6 @@ export function getCues(
   sequenceId: Id | null,
 ): readonly Cue[] {
   return (sequenceId && show.cuesBySequenceId[sequenceId]) || NO_CUES;
-}
-
-export function findRowIndex(
-  cues: readonly Cue[],
-  cueId: Id | null,
-): number | undefined {
-  return cueId === null
-    ? undefined
-    : getChainIndex(cues).rowIndexByCueId.get(cueId);
-}
-
-export function findChain(cues: readonly Cue[], cueId: Id): Chain | undefined {
-  const rowIndex = findRowIndex(cues, cueId);
-  return rowIndex === undefined
-    ? undefined
-    : getChainIndex(cues).chainByRowIndex[rowIndex];
-}
-
-export function isHeadRow(cues: readonly Cue[], rowIndex: number): boolean {
-  return getChainIndex(cues).chainByRowIndex[rowIndex].headIndex === rowIndex;
 }
 
 /** Where a GO on `rowIndex` starts: a head's GO point, or a follower's edge. */

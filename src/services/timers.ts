@@ -1,30 +1,11 @@
 import {SEND_TIMEOUT_MS} from '@/config/limits';
 import type {CancelTimer, Result, Scheduler} from '@/types';
+import {createTimer} from '@/utils/timer';
 import {describeError, type Failure, TIMED_OUT} from './outcomes';
 import type {ServiceContext} from './session';
 
 const STALL_THRESHOLD_MS = 5;
 const STALL_GRACE_MS = 50;
-
-/** A one-shot timer. Starting it again replaces the pending deadline. */
-export function createTimer(scheduler: Scheduler, onFire: () => void) {
-  let cancelTimer: CancelTimer | null = null;
-
-  function stop(): void {
-    cancelTimer?.();
-    cancelTimer = null;
-  }
-
-  function start(delayMs: number): void {
-    stop();
-    cancelTimer = scheduler.scheduleAfter(delayMs, () => {
-      cancelTimer = null;
-      onFire();
-    });
-  }
-
-  return {start, stop, isRunning: () => cancelTimer !== null};
-}
 
 /** Retries after each of `delaysMs` in turn, then repeats the last delay. */
 export function createBackoff(

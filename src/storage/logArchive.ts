@@ -8,7 +8,7 @@ const CHUNK_ENTRY_COUNT = 50;
 const MAX_CHUNK_COUNT = MAX_LOG_ENTRIES / CHUNK_ENTRY_COUNT + 1;
 
 /** The log in numbered chunks, so that an append rewrites only the newest one. */
-export interface LogArchive {
+interface LogArchive {
   /** Oldest first. */
   readonly initialEntries: readonly LogEntry[];
   queueEntries(entries: readonly LogEntry[]): void;

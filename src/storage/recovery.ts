@@ -16,14 +16,14 @@ import {
 import {readJson, type Mirror} from './mirror';
 
 /** The last checkpoint, and what has been appended since. */
-export interface JournalBase {
+interface JournalBase {
   workspace: Workspace;
   sharedRevision: number;
   entryCount: number;
   characterCount: number;
 }
 
-export interface LoadedLibrary {
+interface LoadedLibrary {
   library: Library;
   /** Revision of the last value that `library` includes. */
   revision: number;

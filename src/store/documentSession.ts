@@ -6,8 +6,9 @@ import {
   filterUsedSoundUris,
   listUnreachableCredentialKeys,
 } from '@/storage/references';
-import type {CancelTimer, Result, Rig, Scheduler} from '@/types';
+import type {Result, Rig, Scheduler} from '@/types';
 import {catchUserError} from '@/utils/errors';
+import {createTimer} from '@/utils/timer';
 
 const SAVE_RETRY_DELAY_MS = 2000;
 const COMPACTION_DELAY_MS = 5000;
@@ -22,7 +23,7 @@ const RECOVERY_NOTICES: Record<DamageLevel, string> = {
   lost: 'Some saved data was damaged and has been set aside. Limecue kept the last good version, so check your latest changes.',
 };
 
-export interface DocumentSessionOptions {
+interface DocumentSessionOptions {
   rig: Pick<Rig, 'openKeyValueStore' | 'secrets'>;
   scheduler: Scheduler;
   /** While true, no background work serialises a whole show. */
@@ -82,8 +83,9 @@ export function createDocumentSession({
   }
 
   const deletingCredentialKeys = new Set<string>();
+  const saveRetryTimer = createTimer(scheduler, saveChanges);
+  const compactionTimer = createTimer(scheduler, compactJournal);
   let isSaved = true;
-  let cancelTimer: CancelTimer | undefined;
 
   async function deleteSecret(credentialKey: string): Promise<void> {
     deletingCredentialKeys.add(credentialKey);
@@ -99,10 +101,7 @@ export function createDocumentSession({
   function compactJournal(): void {
     // A locked show is about to be performed, so its first GO must not wait.
     if (isPlaybackActive() || isOpenShowLocked(journal.getLibrary())) {
-      cancelTimer = scheduler.scheduleAfter(
-        COMPACTION_DELAY_MS,
-        compactJournal,
-      );
+      compactionTimer.start(COMPACTION_DELAY_MS);
     } else {
       journal.commitLibrary(journal.getLibrary());
       saveChanges();
@@ -110,23 +109,21 @@ export function createDocumentSession({
   }
 
   function saveChanges(): void {
-    cancelTimer?.();
+    saveRetryTimer.stop();
+    compactionTimer.stop();
     try {
       mirror.flushWrites();
       isSaved = true;
     } catch {
       isSaved = false;
-      cancelTimer = scheduler.scheduleAfter(SAVE_RETRY_DELAY_MS, saveChanges);
+      saveRetryTimer.start(SAVE_RETRY_DELAY_MS);
     }
     if (isSaved) {
       listUnreachableCredentialKeys(journal.getLibrary())
         .filter(credentialKey => !deletingCredentialKeys.has(credentialKey))
         .forEach(deleteSecret);
       if (journal.isCompactionDue()) {
-        cancelTimer = scheduler.scheduleAfter(
-          COMPACTION_DELAY_MS,
-          compactJournal,
-        );
+        compactionTimer.start(COMPACTION_DELAY_MS);
       }
     }
     onChange();

@@ -1,14 +1,8 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {MAX_LOG_ENTRIES} from '@/config/limits';
 import {createLogArchive} from '@/storage/logArchive';
-import type {
-  CancelTimer,
-  Id,
-  LogEntry,
-  LogEvent,
-  Rig,
-  Scheduler,
-} from '@/types';
+import type {Id, LogEntry, LogEvent, Rig, Scheduler} from '@/types';
+import {createTimer} from '@/utils/timer';
 
 const PUBLISH_DELAY_MS = 50;
 const WRITE_DELAY_MS = 500;
@@ -41,15 +35,15 @@ export function createLogStore({
   const keyValueStore = rig.openKeyValueStore('log');
   let archive = createLogArchive({store: keyValueStore});
   let queuedEvents: {event: LogEvent; wallTimeMs: number}[] = [];
-  let cancelPublish: CancelTimer | null = null;
-  let cancelWrite: CancelTimer | null = null;
+  const publishTimer = createTimer(scheduler, publishBatch);
+  const writeTimer = createTimer(scheduler, () => writeChunks(1));
 
   const store = createStore<LogState>(() => ({
     entries: archive.initialEntries,
     latestBatch: [],
     appendEvent(event) {
       queuedEvents.push({event, wallTimeMs: rig.clock.getWallTimeMs()});
-      cancelPublish ??= scheduler.scheduleAfter(PUBLISH_DELAY_MS, publishBatch);
+      publishTimer.startIfStopped(PUBLISH_DELAY_MS);
     },
     clearLog() {
       queuedEvents = [];
@@ -63,12 +57,8 @@ export function createLogStore({
     },
   }));
 
-  function writeNextChunk(): void {
-    writeChunks(1);
-  }
-
   function writeChunks(maxChunkCount: number): void {
-    cancelWrite?.();
+    writeTimer.stop();
     let delayMs = NEXT_CHUNK_DELAY_MS;
     try {
       for (
@@ -82,14 +72,13 @@ export function createLogStore({
       // A full disk must not interrupt the show. The entries stay queued.
       delayMs = WRITE_RETRY_DELAY_MS;
     }
-    cancelWrite = archive.hasQueuedEntries()
-      ? scheduler.scheduleAfter(delayMs, writeNextChunk)
-      : null;
+    if (archive.hasQueuedEntries()) {
+      writeTimer.start(delayMs);
+    }
   }
 
   function publishBatch(): void {
-    cancelPublish?.();
-    cancelPublish = null;
+    publishTimer.stop();
     if (queuedEvents.length === 0) {
       return;
     }
@@ -103,7 +92,7 @@ export function createLogStore({
     }));
     queuedEvents = [];
     archive.queueEntries(batch);
-    cancelWrite ??= scheduler.scheduleAfter(WRITE_DELAY_MS, writeNextChunk);
+    writeTimer.startIfStopped(WRITE_DELAY_MS);
     store.setState(({entries}) => ({
       entries: entries.concat(batch).slice(-MAX_LOG_ENTRIES),
       latestBatch: batch,

@@ -8,7 +8,7 @@ const MAX_PEAK = 255;
 const MAX_SLICE_MS = 2;
 const SLICE_GAP_MS = 1;
 
-export interface SoundAnalysis {
+interface SoundAnalysis {
   durationMs: number;
   waveform: Waveform;
 }

@@ -1,4 +1,5 @@
 import type {CurvePoint} from '@/types';
+import {findFirstIndex} from '@/utils/binarySearch';
 
 const TIME_FRACTION_EPSILON = 1e-12;
 const MAX_SOLVER_ITERATIONS = 48;
@@ -8,17 +9,7 @@ export function findPointIndex(
   points: readonly CurvePoint[],
   tMs: number,
 ): number {
-  let lowIndex = 0;
-  let highIndex = points.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (points[middleIndex].tMs <= tMs) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex - 1;
+  return findFirstIndex(points, point => point.tMs > tMs) - 1;
 }
 
 /**

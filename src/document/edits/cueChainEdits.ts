@@ -90,10 +90,10 @@ export function unlinkCues({sequenceId, cueIds}: CueSelection): Edit {
     const regrouped = chains.flatMap(chain => {
       const members = getChainMembers(cues, chain);
       const unselected = members.filter(cue => !selectedIds.has(cue.id));
-      const loneCues = members
+      const singleCueChains = members
         .filter(cue => selectedIds.has(cue.id))
         .map(cue => [setField(cue, 'follow', 'none')]);
-      return [unselected, ...loneCues]
+      return [unselected, ...singleCueChains]
         .filter(group => group.length > 0)
         .map(group => derivePreWaits(group, members));
     });

@@ -1,5 +1,5 @@
-import {findChains, replaceCues, transformChains} from '@/document/chainOrder';
-import {getChainIndex} from '@/document/chains';
+import {replaceCues, transformChains} from '@/document/chainOrder';
+import {getChainIndex, isHeadRow} from '@/document/chains';
 import {derivePreWaits, shiftChain, shiftCue} from '@/document/chainTiming';
 import {mergeFields, setField} from '@/document/immutable';
 import {validateTimeMs} from '@/document/validation';
@@ -13,7 +13,7 @@ import {
   type CueTarget,
   formatCueLabel,
 } from './editFactories';
-import {requireCue, requireSequenceTrack} from './lookups';
+import {requireCue, requireRowIndex, requireSequenceTrack} from './lookups';
 
 /** How far the selection can move left: a head stops at GO point 0. */
 function getMaxLeftShiftMs(
@@ -107,8 +107,7 @@ export function setCueStart({
   return createRetimingEdit('Set start', sequenceId, cues => {
     const cue = requireCue(cues, cueId);
     const startMs = validateTimeMs(requestedMs, 'The start');
-    const [chain] = findChains(cues, [cueId]);
-    if (cues[chain.headIndex] !== cue) {
+    if (!isHeadRow(cues, requireRowIndex(cues, cueId))) {
       return shiftSelection(cues, [cueId], startMs - cue.startMs);
     }
     const preWaitMs = Math.min(cue.preWaitMs, startMs);

@@ -40,11 +40,13 @@ function validateCurveShape(shape: CurveShape): CurveShape {
   return {argIndex, points: constrainHandles(points)};
 }
 
-function createCurveEdit(
-  label: string,
-  {trackId, linkResolution}: CurveTarget,
-  fields: Partial<CurveShape>,
-): Edit {
+/** The cue's block grows to cover the points. */
+export function setCurvePoints({
+  trackId,
+  linkResolution,
+  points,
+  label,
+}: CurveTarget & {points: readonly CurvePoint[]; label: string}): Edit {
   return {
     label,
     apply(workspace, context) {
@@ -57,7 +59,7 @@ function createCurveEdit(
         throw new UserError('That track has no curve.');
       }
       const previousCurve = show.curvesByTrackId[trackId];
-      const curve = validateCurveShape({...previousCurve, ...fields});
+      const curve = validateCurveShape({...previousCurve, points});
       const endMs = getCurveEndMs(curve.points);
       // A block that the user cut short stays short until the curve grows.
       const hasGrown =
@@ -70,21 +72,6 @@ function createCurveEdit(
       );
     },
   };
-}
-
-/** The cue's block grows to cover the points. */
-export function setCurvePoints(
-  options: CurveTarget & {points: readonly CurvePoint[]; label: string},
-): Edit {
-  return createCurveEdit(options.label, options, {points: options.points});
-}
-
-export function setCurveArgIndex(
-  options: CurveTarget & {argIndex: number},
-): Edit {
-  return createCurveEdit('Set curve argument', options, {
-    argIndex: options.argIndex,
-  });
 }
 
 function createTakeRecords(

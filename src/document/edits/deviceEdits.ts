@@ -30,9 +30,9 @@ import {storeTemplateRevision} from './templateEdits';
 
 /**
  * Points at `device` the open show's cues of its kind that have no device, or
- * only a deleted one. A linked cue adopts it together with its template.
+ * only a deleted one. A linked cue is assigned it together with its template.
  */
-function adoptDevice(
+function assignDeviceToCues(
   workspace: Workspace,
   device: Device,
   context: EditContext,
@@ -42,7 +42,7 @@ function adoptDevice(
     return workspace;
   }
 
-  function adopt<Content extends CueContent>(content: Content): Content {
+  function assignDevice<Content extends CueContent>(content: Content): Content {
     const needsDevice =
       getTargetDeviceKind(content) === device.kind &&
       !getDeviceIds(content).some(id => id in devices);
@@ -51,12 +51,16 @@ function adoptDevice(
 
   const show = Object.entries(openShow.cuesBySequenceId).reduce(
     (edited, [sequenceId, cues]) =>
-      setSequenceCues(edited, sequenceId, reuseArray(cues, cues.map(adopt))),
+      setSequenceCues(
+        edited,
+        sequenceId,
+        reuseArray(cues, cues.map(assignDevice)),
+      ),
     openShow,
   );
   return collectShowReferences(show).templateIds.reduce(
     (edited, id) =>
-      storeTemplateRevision(edited, adopt(templates[id]), context),
+      storeTemplateRevision(edited, assignDevice(templates[id]), context),
     setOpenShow(workspace, show),
   );
 }
@@ -73,7 +77,7 @@ export function addDevice({
       const device = validateInput(deviceSchema, {...fields, id}, 'The device');
       const devices = {...workspace.devices, [id]: device};
       return {
-        workspace: adoptDevice({...workspace, devices}, device, context),
+        workspace: assignDeviceToCues({...workspace, devices}, device, context),
         createdIds: [id],
       };
     },

@@ -1,4 +1,4 @@
-import {getChainIndex} from '@/document/chains';
+import {findRowIndex} from '@/document/chains';
 import type {Cue, Id, RecordMap, ShowDocument, Track, Workspace} from '@/types';
 import {UserError} from '@/utils/errors';
 
@@ -30,7 +30,7 @@ export function requireCues(
 }
 
 export function requireRowIndex(cues: readonly Cue[], cueId: Id): number {
-  const rowIndex = getChainIndex(cues).rowIndexByCueId.get(cueId);
+  const rowIndex = findRowIndex(cues, cueId);
   if (rowIndex === undefined) {
     throw new UserError('That cue no longer exists.');
   }

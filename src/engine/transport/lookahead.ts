@@ -1,18 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
-import {getCueEndMs} from '@/document/chains';
+import {findRowIndex, getCueEndMs} from '@/document/chains';
 import {
   createFrozenAnchor,
   createRunningAnchor,
   getDeadlineMs,
 } from '@/engine/anchors';
 import type {SoundTiming} from '@/engine/audio/soundPlayback';
-import {
-  findRowIndex,
-  getGoPositionMs,
-  isCueEnabled,
-  isSoundCue,
-} from '@/engine/showQueries';
+import {getGoPositionMs, isCueEnabled, isSoundCue} from '@/engine/showQueries';
 import type {Cue, Id, ShowDocument, TimeAnchor} from '@/types';
 import {getPlayedDurationMs} from './runs';
 import {findRun, getActiveCues} from './session';

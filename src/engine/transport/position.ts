@@ -1,6 +1,7 @@
 import dropWhile from 'lodash/dropWhile';
 import minBy from 'lodash/minBy';
-import {findRowIndex, getCues} from '@/engine/showQueries';
+import {findRowIndex} from '@/document/chains';
+import {getCues} from '@/engine/showQueries';
 import type {Id, SetlistItem, ShowDocument, ShowPosition} from '@/types';
 
 export function getSetlistItems(

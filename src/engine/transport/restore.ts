@@ -1,10 +1,10 @@
-import {getCueEndMs} from '@/document/chains';
+import {findRowIndex, getCueEndMs} from '@/document/chains';
 import {getDmxUniverse} from '@/document/cueReferences';
 import {createFrozenAnchor, createRunningAnchor} from '@/engine/anchors';
 import type {ReplayedLayer} from '@/engine/dmx/dmxOutput';
 import {defineCueLayer} from '@/engine/dmx/layers';
 import type {LayerDefinition} from '@/engine/dmx/layers';
-import {findRowIndex, getCues, isCueEnabled} from '@/engine/showQueries';
+import {getCues, isCueEnabled} from '@/engine/showQueries';
 import type {Cue, Id, ShowDocument} from '@/types';
 import {getLaterSequenceIds} from './position';
 import {selectResentCues} from './restoreSelection';

@@ -1,9 +1,10 @@
+import {findChain} from '@/document/chains';
 import type {Chain} from '@/document/chains';
 import {DEFAULT_OUTPUT_RATE_HZ} from '@/document/defaults';
 import {createFrozenAnchor} from '@/engine/anchors';
 import type {CuePlayer} from '@/engine/cuePlayer';
 import type {LevelsByUniverse} from '@/engine/dmx/dmxOutput';
-import {findChain, getCues} from '@/engine/showQueries';
+import {getCues} from '@/engine/showQueries';
 import type {ActiveCue} from '@/engine/types';
 import type {
   Cue,

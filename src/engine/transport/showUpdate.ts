@@ -1,14 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
-import {getChainIndex} from '@/document/chains';
+import {findChain, getChainIndex} from '@/document/chains';
 import type {Chain} from '@/document/chains';
+import {findCue} from '@/document/cueSearch';
 import {getDeadlineMs} from '@/engine/anchors';
 import {
-  findChain,
   findNextHeadIndex,
   findPendingRowIndex,
-  findRowIndex,
   getCues,
   isCueEnabled,
 } from '@/engine/showQueries';
@@ -194,13 +193,9 @@ export function updateShow(
   }
   session.pendingRuns = [...session.runByChain.values()].filter(skipFiredCues);
 
-  const isDeleted = (cueId: Id) =>
-    [sequenceId, ...sequenceIds].every(
-      id => findRowIndex(getCues(show, id), cueId) === undefined,
-    );
   cancelCues(
     session,
-    ({cue, reason}) => reason !== 'send-now' && isDeleted(cue.id),
+    ({cue, reason}) => reason !== 'send-now' && !findCue(show, cue.id),
     STOP_FADE_MS,
     nowMs,
   );

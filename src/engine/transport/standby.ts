@@ -1,7 +1,8 @@
 import minBy from 'lodash/minBy';
-import {getChainIndex} from '@/document/chains';
+import {findRowIndex, getChainIndex} from '@/document/chains';
+import {findCue} from '@/document/cueSearch';
 import {createFrozenAnchor} from '@/engine/anchors';
-import {findRowIndex, getCues, getGoPositionMs} from '@/engine/showQueries';
+import {getCues, getGoPositionMs} from '@/engine/showQueries';
 import type {Id, SetlistItem} from '@/types';
 import {readAnchor} from '@/utils/clock';
 import {findNextPlayableItem, resolveSetlistItem} from './position';
@@ -110,12 +111,11 @@ export function pickStandbyCue(
   nowMs: number,
 ): void {
   const {show, position} = session;
-  const sequenceId = [position.sequenceId, ...show.show.sequenceIds].find(
-    id => findRowIndex(getCues(show, id), cueId) !== undefined,
-  );
-  const cues = getCues(show, sequenceId ?? null);
+  const cue = findCue(show, cueId);
+  const sequenceId = cue && show.tracks[cue.trackId].sequenceId;
+  const cues = getCues(show, sequenceId);
   const rowIndex = findRowIndex(cues, cueId);
-  if (!sequenceId || rowIndex === undefined) {
+  if (rowIndex === undefined) {
     return;
   }
   leavePlayMode(session, nowMs);

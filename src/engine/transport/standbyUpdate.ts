@@ -1,6 +1,5 @@
 import takeRightWhile from 'lodash/takeRightWhile';
-import {getChainIndex} from '@/document/chains';
-import {findRowIndex, isHeadRow} from '@/engine/showQueries';
+import {findRowIndex, getChainIndex, isHeadRow} from '@/document/chains';
 import type {Cue} from '@/types';
 import {getActiveCues} from './session';
 import type {Session} from './session';
@@ -23,7 +22,7 @@ function standByAppendedChain(
   }
 }
 
-function standByNextSurvivingHead(
+function standByNextRemainingHead(
   session: Session,
   laterCues: readonly Cue[],
 ): void {
@@ -68,7 +67,7 @@ export function updateStandby(
   } else if (previousIndex === undefined) {
     standByAppendedChain(session, previousCues);
   } else if (rowIndex === undefined) {
-    standByNextSurvivingHead(session, previousCues.slice(previousIndex + 1));
+    standByNextRemainingHead(session, previousCues.slice(previousIndex + 1));
   } else if (
     isHeadRow(previousCues, previousIndex) &&
     !isHeadRow(cues, rowIndex)

@@ -1,4 +1,4 @@
-import {getChainIndex} from '@/document/chains';
+import {findRowIndex, getChainIndex, isHeadRow} from '@/document/chains';
 import {
   createFrozenAnchor,
   createRunningAnchor,
@@ -7,10 +7,8 @@ import {
 } from '@/engine/anchors';
 import {
   findNextHeadIndex,
-  findRowIndex,
   getGoPositionMs,
   getSequenceDurationMs,
-  isHeadRow,
 } from '@/engine/showQueries';
 import type {Cue, TimeAnchor} from '@/types';
 import {readAnchor} from '@/utils/clock';

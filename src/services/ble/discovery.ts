@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import {BTHOME_SERVICE_UUID} from '@/protocols/bthome';
-import {createTimer} from '@/services/timers';
 import type {FoundBleDevice, Scheduler, Unsubscribe} from '@/types';
+import {createTimer} from '@/utils/timer';
 import type {BleScanner} from './scanner';
 
 const PUBLISH_DELAY_MS = 300;
@@ -44,9 +44,7 @@ export function discoverBleDevices({
       }
       foundByBleId.set(bleId, {bleId, name, isButton});
       rssiByBleId.set(bleId, rssi);
-      if (!publishTimer.isRunning()) {
-        publishTimer.start(PUBLISH_DELAY_MS);
-      }
+      publishTimer.startIfStopped(PUBLISH_DELAY_MS);
     },
     onFailureChange(failure) {
       if (failure) {

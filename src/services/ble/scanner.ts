@@ -1,7 +1,7 @@
 import {createFailure, type Failure} from '@/services/outcomes';
 import type {ServiceContext} from '@/services/session';
-import {createTimer} from '@/services/timers';
 import type {BleAdvertisement, Unsubscribe} from '@/types';
+import {createTimer} from '@/utils/timer';
 import {BLUETOOTH_DENIED, type BluetoothPermission} from './permission';
 
 // Android degrades long scans, and ignores more than five starts in 30 s.

@@ -1,7 +1,7 @@
 import type {Failure} from '@/services/outcomes';
 import type {SendOutcome} from '@/services/session';
-import {createTimer} from '@/services/timers';
 import type {BulbPayload, Scheduler} from '@/types';
+import {createTimer} from '@/utils/timer';
 
 // A bridge takes about ten commands a second.
 const COMMAND_INTERVAL_MS = 100;

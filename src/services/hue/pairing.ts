@@ -1,8 +1,8 @@
 import {PAIR_CALL} from '@/protocols/hue';
 import {createFailure, TIMED_OUT} from '@/services/outcomes';
 import type {ServiceContext} from '@/services/session';
-import {createTimer} from '@/services/timers';
 import type {Result} from '@/types';
+import {createTimer} from '@/utils/timer';
 import {
   BRIDGE_UNREACHABLE,
   type CallBridge,

@@ -16,8 +16,9 @@ import {
   SESSION_CLOSED,
 } from '@/services/outcomes';
 import type {DeviceContext, Output, SendOutcome} from '@/services/session';
-import {createTimer, settleWithTimeout} from '@/services/timers';
+import {settleWithTimeout} from '@/services/timers';
 import type {BridgePairing, Bulb, BulbPayload, Result} from '@/types';
+import {createTimer} from '@/utils/timer';
 
 const POLL_INTERVAL_MS = 5000;
 // Also excludes "." and "..", which URL parsers resolve even when escaped.

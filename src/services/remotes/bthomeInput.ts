@@ -27,18 +27,18 @@ export function listenToBthomeButton(
   const {clock} = rig;
   const staleFilter = createStalePressFilter({clock, logResult});
   let lastPacketId: number | null = null;
-  let lastPressHeardAtMs = -Infinity;
+  let lastPressReceivedAtMs = -Infinity;
   let foregroundAtMs = -Infinity;
 
   function handlePacket({packetId, presses, isEncrypted}: BthomePacket): void {
     const isRepetition =
       packetId === null
-        ? clock.now() - lastPressHeardAtMs < MIN_PRESS_INTERVAL_MS
+        ? clock.now() - lastPressReceivedAtMs < MIN_PRESS_INTERVAL_MS
         : packetId === lastPacketId;
     lastPacketId = packetId;
     const listeningSinceMs = Math.max(scanner.getStartTimeMs(), foregroundAtMs);
     for (const press of presses) {
-      lastPressHeardAtMs = clock.now();
+      lastPressReceivedAtMs = clock.now();
       if (
         !isRepetition &&
         (dispatcher.isLearning() || staleFilter.acceptPress(listeningSinceMs))

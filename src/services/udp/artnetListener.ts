@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import {ARTNET_PORT} from '@/config/deviceKinds';
 import type {UdpPacket, UdpSocket, UdpTransport, Unsubscribe} from '@/types';
 
-/** The receive-only socket that hears poll replies broadcast to the Art-Net port. */
+/** The receive-only socket for poll replies broadcast to the Art-Net port. */
 export function createArtnetListener(udp: UdpTransport) {
   const listeners = new Set<(packet: UdpPacket) => void>();
   let pendingSocket: Promise<UdpSocket | null> = Promise.resolve(null);

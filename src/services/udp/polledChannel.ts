@@ -1,7 +1,8 @@
 import {TIMED_OUT} from '@/services/outcomes';
 import type {DeviceContext} from '@/services/session';
-import {createTimer, settleWithTimeout} from '@/services/timers';
+import {settleWithTimeout} from '@/services/timers';
 import type {SendResult} from '@/types';
+import {createTimer} from '@/utils/timer';
 import {createUdpChannel} from './channel';
 
 interface PolledChannelOptions {

@@ -1,6 +1,6 @@
 import type {Failure} from '@/services/outcomes';
 import type {SendOutcome, ServiceContext} from '@/services/session';
-import {createTimer} from '@/services/timers';
+import {createTimer} from '@/utils/timer';
 import type {MonitoredSocket} from './monitoredSocket';
 
 const MAX_CALLBACK_WAIT_MS = 4;
@@ -61,9 +61,7 @@ export function createSendQueue({rig, scheduler, getSocket}: SendQueueOptions) {
       const packet = queuedPackets[0];
       const waitMs = getWaitMs(packet);
       if (waitMs > 0) {
-        if (!waitTimer.isRunning()) {
-          waitTimer.start(waitMs);
-        }
+        waitTimer.startIfStopped(waitMs);
         return;
       }
       waitTimer.stop();

@@ -2,7 +2,6 @@ import {MAX_POINTS_PER_CURVE} from '@/config/limits';
 import {
   addRecordedCurves,
   setCuePayload,
-  setCurveArgIndex,
   setCurvePoints,
 } from '@/document/edits';
 
@@ -100,14 +99,6 @@ describe('editing a curve', () => {
     expect(getCue(setPoints([buildPoint(tMs, 0)]), 'A').durationMs).toBe(
       expectedMs,
     );
-  });
-
-  test('the argument that it drives can be changed', () => {
-    const {openShow} = applyEdits(
-      buildCurveCue(),
-      setCurveArgIndex({trackId, argIndex: 2}),
-    );
-    expect(openShow.curvesByTrackId[trackId].argIndex).toBe(2);
   });
 
   test.each([

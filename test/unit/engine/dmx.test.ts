@@ -1,4 +1,4 @@
-import times from 'lodash/times';
+import range from 'lodash/range';
 import {buildDmxCue, buildOscCue, buildShowAtRate} from './cues';
 import {openEngine, sampleAt, startEngine} from './harness';
 
@@ -184,7 +184,7 @@ test('a restore reads no cue’s channels once the show has been open for a mome
     enumerable: true,
     get: readLevel,
   });
-  const cues = times(100, index =>
+  const cues = range(100).map(index =>
     buildDmxCue(`${index}`, index * 1000, channels),
   );
   const engine = await openEngine({cues});
