@@ -8,11 +8,12 @@ import type {
   Engine,
   ShowDocument,
   ShowPosition,
+  TransportSnapshot,
   Workspace,
 } from '@/types';
 import type {DocumentState} from './documentState';
 import type {EditorState} from './editorStore';
-import type {PlaybackState} from './playbackStore';
+import {isTransportActive, type PlaybackState} from './playbackStore';
 
 interface ConnectOptions {
   stores: {
@@ -26,8 +27,12 @@ interface ConnectOptions {
   preferenceStorage: PreferenceStorage;
 }
 
-function pickPosition(position: ShowPosition): ShowPosition {
-  return pick(position, [
+/** Null while the final chain runs, so that the stored position stays on its head, as after Stop. */
+function getPositionToStore(transport: TransportSnapshot): ShowPosition | null {
+  if (transport.standbyCueId === null && isTransportActive(transport)) {
+    return null;
+  }
+  return pick(transport, [
     'sequenceId',
     'standbyCueId',
     'setlistId',
@@ -77,18 +82,17 @@ export function connectDocumentStore(options: ConnectOptions): void {
 /** Persists the show position, and makes the editor follow setlist jumps. */
 export function connectPlaybackStore(options: ConnectOptions): void {
   const {stores, preferenceStorage} = options;
-  stores.playback.subscribe((state, previousState) => {
-    const position = pickPosition(state.transport);
-    const previousPosition = pickPosition(previousState.transport);
+  stores.playback.subscribe(({transport}, {transport: previousTransport}) => {
     const {openShow} = stores.document.getState().workspace;
-    if (!openShow || !position.sequenceId) {
+    if (!openShow || !transport.sequenceId) {
       return;
     }
-    if (!shallow(position, previousPosition)) {
+    const position = getPositionToStore(transport);
+    if (position && !shallow(position, getPositionToStore(previousTransport))) {
       preferenceStorage.writePosition(openShow.show.id, position);
     }
-    if (position.sequenceId !== previousPosition.sequenceId) {
-      stores.editor.getState().showSequence(position.sequenceId);
+    if (transport.sequenceId !== previousTransport.sequenceId) {
+      stores.editor.getState().showSequence(transport.sequenceId);
     }
   });
 }

@@ -1,10 +1,10 @@
 import {createStore} from 'zustand/vanilla';
+import {CLOSED_TRANSPORT} from '@/engine/snapshot';
 import type {
   CueRunState,
   Id,
   LogEntry,
   PlaybackUpdate,
-  TimeAnchor,
   TransportCommand,
   TransportSnapshot,
 } from '@/types';
@@ -19,24 +19,6 @@ export interface PlaybackState {
   applyUpdate(update: PlaybackUpdate): void;
   applyLogEntries(entries: readonly LogEntry[]): void;
 }
-
-const ZERO_ANCHOR: TimeAnchor = {valueMs: 0, atMs: 0, rate: 0};
-
-const CLOSED_TRANSPORT: TransportSnapshot = {
-  state: 'idle',
-  sequenceId: null,
-  standbyCueId: null,
-  setlistId: null,
-  setlistItemId: null,
-  isPlayMode: false,
-  isAtEnd: false,
-  isOutputLive: false,
-  currentCueId: null,
-  playhead: ZERO_ANCHOR,
-  elapsed: ZERO_ANCHOR,
-  musicRemaining: null,
-  ignoredGoCount: 0,
-};
 
 export function isTransportActive({state}: TransportSnapshot): boolean {
   return state === 'running' || state === 'paused';
