@@ -1,7 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {useDeferredValue, useMemo, type ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
+import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {animation, colors, layoutStyles, radii, spacing} from '@/theme';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
@@ -17,31 +18,38 @@ const ANIMATION_CONFIG = {duration: animation.panelMs};
 
 /** Open while mounted. */
 export function AppSheet({label, height, onClose, children}: AppSheetProps) {
-  const snapPoints = useMemo(() => [height], [height]);
-  // Deferred, so that mounting the sheet yields to cue timers.
-  const isMounted = useDeferredValue(true, false);
+  const {size, onLayout} = useMeasuredSize();
+  // The library does not move a sheet whose top would be at exactly 0.
+  const maxHeight = Math.max(1, (size?.height ?? 0) - spacing.sm);
+  const snapPoint =
+    typeof height === 'number' ? Math.min(height, maxHeight) : height;
+  const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
   useHardwareBack(onClose);
   return (
-    isMounted && (
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        enablePanDownToClose
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}>
-        <View role="region" aria-label={label} style={styles.content}>
-          {children}
-        </View>
-      </BottomSheet>
-    )
+    <View
+      style={[StyleSheet.absoluteFill, styles.container]}
+      onLayout={onLayout}>
+      {size && (
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          enablePanDownToClose
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}>
+          <View role="region" aria-label={label} style={styles.content}>
+            {children}
+          </View>
+        </BottomSheet>
+      )}
+    </View>
   );
 }
 
@@ -81,6 +89,7 @@ export function TitledSheet({children, ...sheetProps}: AppSheetProps) {
 }
 
 const styles = StyleSheet.create({
+  container: {pointerEvents: 'box-none'},
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

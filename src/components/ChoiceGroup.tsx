@@ -15,6 +15,8 @@ interface ChoiceGroupProps<Value> {
   choices: ReadonlyArray<Choice<Value>>;
   value: Value;
   isIconOnly?: boolean;
+  /** Set inside a row, where Yoga would give growing choices the row's whole width. */
+  isInline?: boolean;
   onChange(value: NoInfer<Value>): Result<unknown> | void;
 }
 
@@ -23,6 +25,7 @@ export function ChoiceGroup<Value extends string | null>({
   choices,
   value,
   isIconOnly,
+  isInline,
   onChange,
 }: ChoiceGroupProps<Value>) {
   return (
@@ -36,7 +39,7 @@ export function ChoiceGroup<Value extends string | null>({
           icon={choice.icon}
           isIconOnly={isIconOnly}
           variant={choice.value === value ? 'primary' : 'plain'}
-          style={styles.choice}
+          style={[styles.choice, !isInline && styles.growing]}
           onPress={() => reportFailure(onChange(choice.value))}
         />
       ))}
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.active,
   },
-  choice: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md},
+  growing: {flexGrow: 1},
+  choice: {maxWidth: '100%', paddingHorizontal: spacing.md},
 });

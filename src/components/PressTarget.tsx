@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {commitPendingDraft} from '@/hooks/useDraftText';
+import {finishTyping} from '@/hooks/useDraftText';
 import {animation} from '@/theme';
 
 export interface PressTargetProps
@@ -24,7 +24,7 @@ export function PressTarget({
     <Pressable
       role={role}
       onPress={() => {
-        commitPendingDraft();
+        finishTyping();
         onPress();
       }}
       style={({pressed}) => [

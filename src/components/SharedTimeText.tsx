@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {
   StyleSheet,
   TextInput,
+  View,
   type StyleProp,
   type TextInputProps,
   type TextStyle,
@@ -33,20 +33,21 @@ export function SharedTimeText({
 }: TimeTextProps & {timeMs: DerivedValue<number>}) {
   const text = useDerivedValue(() => formatValue(timeMs.get()));
   const animatedProps = useAnimatedProps<TextInputProps & {text: string}>(
-    () => ({text: text.get()}),
+    // Once the text stops changing, TextInput replaces it with defaultValue.
+    () => ({text: text.get(), defaultValue: text.get()}),
   );
-  const [initialText] = useState(() => formatValue(0));
   return (
-    <AnimatedTextInput
-      aria-label={label}
-      readOnly
-      tabIndex={-1}
-      scrollEnabled={false}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      defaultValue={initialText}
-      animatedProps={animatedProps}
-      style={[styles.text, style]}
-    />
+    <View style={styles.container}>
+      <AnimatedTextInput
+        aria-label={label}
+        readOnly
+        tabIndex={-1}
+        scrollEnabled={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        animatedProps={animatedProps}
+        style={[styles.text, style]}
+      />
+    </View>
   );
 }
 
@@ -58,5 +59,6 @@ export function AnchoredTimeText({
 }
 
 const styles = StyleSheet.create({
-  text: {width: '100%', padding: 0, pointerEvents: 'none'},
+  container: {width: '100%', pointerEvents: 'none'},
+  text: {width: '100%', padding: 0},
 });

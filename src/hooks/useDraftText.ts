@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import type {Result} from '@/types';
 import {catchUserError} from '@/utils/errors';
 import {showErrorNotice} from './notices';
@@ -7,12 +8,33 @@ import {useStableCallback} from './useStableCallback';
 /** Refuses `text` by returning a failed result or by throwing `UserError`. */
 export type CommitText = (text: string) => Result<unknown> | void;
 
+/** The keyboard hides for less than this when focus moves between inputs. */
+const KEYBOARD_REOPEN_MS = 700;
+
 // At most one input has uncommitted text, because only one can have focus.
 let commitActiveDraft: (() => void) | null = null;
 
-/** A tap on a button does not blur a native input, so buttons call this first. */
-export function commitPendingDraft(): void {
+/**
+ * Commits and blurs the focused input. A tap elsewhere does not blur a native
+ * input, and a pedal's keys are ignored for as long as one has focus.
+ */
+export function finishTyping(): void {
   commitActiveDraft?.();
+  Keyboard.dismiss();
+}
+
+/** Android's hide-keyboard key leaves the input focused. */
+export function useFinishTypingOnKeyboardHide(): void {
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      setTimeout(() => {
+        if (!Keyboard.isVisible()) {
+          finishTyping();
+        }
+      }, KEYBOARD_REOPEN_MS),
+    );
+    return () => subscription.remove();
+  }, []);
 }
 
 /** Runs `action` and returns its refusal message, or null if it succeeded. */

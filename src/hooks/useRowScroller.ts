@@ -33,11 +33,10 @@ export function useRowScroller(options: RowScrollerOptions = {}) {
   return useMemo(() => {
     const getVisibleHeight = () => Math.max(0, metrics.height - bottomInset);
 
-    function scrollBy(distance: number): void {
-      if (distance !== 0) {
-        const targetOffset = Math.max(0, metrics.offset + distance);
+    function scrollTo(targetOffset: number): void {
+      if (targetOffset !== metrics.offset) {
         listRef.current?.scrollToOffset({
-          offset: targetOffset,
+          offset: Math.max(0, targetOffset),
           animated: false,
         });
       }
@@ -58,7 +57,12 @@ export function useRowScroller(options: RowScrollerOptions = {}) {
       const margin = Math.min(marginRowCount * sizes.rowPitch, freeHeight / 2);
       const rowTop = getRowTop(rowIndex);
       const targetTop = Math.min(Math.max(rowTop, margin), freeHeight - margin);
-      scrollBy(rowTop - targetTop);
+      const targetOffset = metrics.offset + rowTop - targetTop;
+      // Android clamps a scroll to the layout before the pending one.
+      if (targetOffset !== metrics.offset) {
+        requestAnimationFrame(() => scrollTo(targetOffset));
+      }
+      scrollTo(targetOffset);
     }
 
     return {
@@ -67,7 +71,7 @@ export function useRowScroller(options: RowScrollerOptions = {}) {
       getVisibleHeight,
       isRowVisible,
       revealRow,
-      scrollBy,
+      scrollBy: (distance: number) => scrollTo(metrics.offset + distance),
       setList(list: ScrollableList | null): void {
         listRef.current = list;
       },

@@ -12,6 +12,7 @@ import {RenderErrorGuard} from '@/components/RenderErrorGuard';
 import {Sidebar} from '@/components/Sidebar/Sidebar';
 import {TransportBar} from '@/components/Transport/TransportBar';
 import {useDocumentStore} from '@/hooks/useApp';
+import {useFinishTypingOnKeyboardHide} from '@/hooks/useDraftText';
 import {colors} from '@/theme';
 import type {AppRoutes, RouteName, SidebarRouteName} from '@/types/navigation';
 import {AppStack, getFrameKind} from './AppStack';
@@ -31,6 +32,7 @@ export function AppFrame() {
     isShowOpen ? 'ShowEditor' : 'Library',
   );
   const frameKind = getFrameKind(routeName);
+  useFinishTypingOnKeyboardHide();
 
   function syncRouteName(): void {
     setRouteName(navigationRef.getCurrentRoute()?.name ?? 'Library');

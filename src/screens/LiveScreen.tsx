@@ -10,6 +10,7 @@ import {StandbyCard} from '@/components/Live/StandbyCard';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {StandbyPickerSheet} from '@/components/StandbyPickerSheet';
 import {usePreferencesStore, useTransport} from '@/hooks/useApp';
+import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {useSequence} from '@/hooks/useOpenShow';
 import {layoutStyles} from '@/theme';
@@ -44,6 +45,9 @@ export function LiveScreen() {
   const {size, onLayout} = useMeasuredSize();
   const fontSizes = size && getLiveFontSizes({...size, nameScale, timerScale});
 
+  // Android's Back is an edge swipe, which is easily made by accident on stage.
+  useHardwareBack(closeSheet);
+
   return (
     <>
       <ScreenHeader
@@ -71,7 +75,7 @@ export function LiveScreen() {
         {fontSizes && (
           <>
             <CurrentCuePanel fontSizes={fontSizes} />
-            <StandbyCard fontSize={fontSizes.standbyName} />
+            <StandbyCard fontSizes={fontSizes} />
           </>
         )}
       </View>

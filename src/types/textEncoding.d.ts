@@ -1,4 +1,4 @@
-// Hermes provides both classes, but React Native's types do not declare them.
+// Hermes has TextEncoder and index.js adds TextDecoder. React Native declares neither.
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }

@@ -115,6 +115,27 @@ test('the sheet leaves the selected row in view on a small tablet', async ({
   );
 });
 
+test('the sheet stays in view when a keyboard shrinks the screen', async ({
+  page,
+  app,
+}) => {
+  await inspectCue(app, 1);
+  await expect(app.inspector).toBeInViewport({ratio: 1});
+  await page.setViewportSize({width: 1180, height: 486});
+  await expect(app.inspector).toBeInViewport({ratio: 0.99});
+});
+
+test('a tap on a control returns the keys from a field to GO', async ({
+  page,
+  app,
+  listener,
+}) => {
+  await app.getField('Find a cue').fill('2');
+  await app.tapButtons('Stop');
+  await page.keyboard.press('Space');
+  await expect.poll(() => listener.oscMessages.length).toBe(1);
+});
+
 test.describe('a linked cue', () => {
   test.beforeEach(async ({app}) => {
     await inspectCue(app, 1);

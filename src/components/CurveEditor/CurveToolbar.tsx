@@ -73,6 +73,7 @@ export function CurveToolbar({
       />
       <ChoiceGroup
         label="Interpolation"
+        isInline
         choices={INTERPOLATION_CHOICES}
         value={hasSelection ? points[selectedIndexes[0]].interp : null}
         onChange={interp =>

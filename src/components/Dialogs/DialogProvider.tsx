@@ -88,7 +88,11 @@ export function DialogProvider({frameKind, children}: DialogProviderProps) {
 
   return (
     <DialogContext value={dialogs}>
-      <View aria-hidden={dialog !== null} style={StyleSheet.absoluteFill}>
+      {/* Never flattened, or each dialog would re-parent the navigator. */}
+      <View
+        collapsable={false}
+        aria-hidden={dialog !== null}
+        style={StyleSheet.absoluteFill}>
         {children}
       </View>
       {dialog && (

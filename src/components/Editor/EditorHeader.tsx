@@ -32,6 +32,7 @@ const HeaderControls = memo(function HeaderControlsView({
       <SequenceMenuButton />
       <ChoiceGroup
         label="View"
+        isInline
         choices={VIEW_CHOICES}
         value={editorView}
         isIconOnly={width < MIN_LABELLED_APP_WIDTH}

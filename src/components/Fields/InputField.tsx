@@ -1,5 +1,10 @@
 import {useContext, useRef} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {FocusedInputContext} from '@/components/FormScrollView';
 import {colors, MAX_FONT_SCALE, layoutStyles, textStyles} from '@/theme';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
@@ -22,7 +27,13 @@ export function AppTextInput({style, onBlur, ...inputProps}: TextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       style={[textStyles.input, layoutStyles.fieldBox, styles.input, style]}
-      onFocus={() => setFocusedInput(inputRef.current)}
+      onFocus={() => {
+        setFocusedInput(inputRef.current);
+        // iOS applies selectTextOnFocus only when focus() is called.
+        if (Platform.OS === 'ios' && inputProps.selectTextOnFocus !== false) {
+          inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+        }
+      }}
       onBlur={event => {
         setFocusedInput(null);
         onBlur?.(event);

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {NumberRange} from '@/config/limits';
 import {reportFailure} from '@/hooks/notices';
+import {finishTyping} from '@/hooks/useDraftText';
 import {colors, layoutStyles, sizes} from '@/theme';
 import type {Result} from '@/types';
 import {NumberField} from './TextField';
@@ -21,9 +22,16 @@ export function SliderField({step, value, ...fieldProps}: SliderFieldProps) {
   const {label, range, onCommit} = fieldProps;
   const [slidingValue, setSlidingValue] = useState<number | null>(null);
 
+  // Remounts the slider, which moves its thumb back from a refused value.
+  const [refusalCount, setRefusalCount] = useState(0);
+
   function finishSlide(finalValue: number): void {
+    const result = onCommit(finalValue);
+    if (result && !result.ok) {
+      setRefusalCount(refusalCount + 1);
+    }
     setSlidingValue(null);
-    reportFailure(onCommit(finalValue));
+    reportFailure(result);
   }
 
   return (
@@ -34,11 +42,12 @@ export function SliderField({step, value, ...fieldProps}: SliderFieldProps) {
         {...fieldProps}
       />
       <Slider
+        key={refusalCount}
         accessibilityLabel={`${label} slider`}
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={value}
-        value={slidingValue ?? value}
+        value={value}
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}
@@ -47,6 +56,7 @@ export function SliderField({step, value, ...fieldProps}: SliderFieldProps) {
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.text}
         style={[layoutStyles.besideField, styles.slider]}
+        onSlidingStart={finishTyping}
         onValueChange={setSlidingValue}
         onSlidingComplete={finishSlide}
       />

@@ -5,6 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {AppText} from '@/components/AppText';
 import {PressTarget} from '@/components/PressTarget';
 import {RANGES} from '@/config/limits';
+import {finishTyping} from '@/hooks/useDraftText';
 import {useStableCallback} from '@/hooks/useStableCallback';
 import {colors, kindColors, layoutStyles, radii, sizes} from '@/theme';
 import {createAdjustableProps} from '@/components/adjustableProps';
@@ -36,6 +37,7 @@ export function Fader({channel, level, onCommit, onPressValue}: FaderProps) {
         Gesture.Pan()
           .runOnJS(true)
           .minDistance(3)
+          .onBegin(finishTyping)
           .onUpdate(({y}) => setDraggedLevel(getLevelAt(y)))
           .onEnd(({y}, isSuccessful) => {
             setDraggedLevel(null);

@@ -5,7 +5,7 @@ import {TimeReadouts} from '@/components/Transport/TimeReadouts';
 import {usePlaybackStore, useTransport} from '@/hooks/useApp';
 import {useTransportCue} from '@/hooks/useTransportCue';
 import {colors, radii, spacing} from '@/theme';
-import {LINE_HEIGHT_EM, type LiveFontSizes} from './liveFontSizes';
+import {getNameStyle, type LiveFontSizes} from './liveFontSizes';
 
 export function CurrentCuePanel({fontSizes}: {fontSizes: LiveFontSizes}) {
   const cue = useTransportCue('currentCueId');
@@ -13,7 +13,7 @@ export function CurrentCuePanel({fontSizes}: {fontSizes: LiveFontSizes}) {
   const runState = usePlaybackStore(
     state => cue && state.runStateByCueId.get(cue.id),
   );
-  const fontSize = fontSizes.currentName;
+  const name = cue ? cue.name : 'Ready';
   const cueTone = isPaused ? 'standby' : 'running';
 
   return (
@@ -30,11 +30,9 @@ export function CurrentCuePanel({fontSizes}: {fontSizes: LiveFontSizes}) {
         variant="display"
         tone={cue ? 'default' : 'muted'}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.5}
         allowFontScaling={false}
-        style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}}>
-        {cue ? cue.name : 'Ready'}
+        style={getNameStyle(name, fontSizes.currentName, fontSizes.width)}>
+        {name}
       </AppText>
       <View style={styles.progressTrack}>
         {cue && runState?.phase === 'running' && (

@@ -4,12 +4,14 @@ import {BackToTopButton} from '@/components/Transport/StandbyReadout';
 import {useTransport} from '@/hooks/useApp';
 import {useTransportCue} from '@/hooks/useTransportCue';
 import {colors, layoutStyles, spacing} from '@/theme';
-import {LINE_HEIGHT_EM} from './liveFontSizes';
+import {getNameStyle, type LiveFontSizes} from './liveFontSizes';
 
-export function StandbyCard({fontSize}: {fontSize: number}) {
+export function StandbyCard({fontSizes}: {fontSizes: LiveFontSizes}) {
   const cue = useTransportCue('standbyCueId');
   const isAtEnd = useTransport(transport => transport.isAtEnd);
   const emptyText = isAtEnd ? 'No more cues' : 'No cue';
+  const name = cue ? cue.name : emptyText;
+  const nameWidth = fontSizes.width * (cue?.notes ? 0.6 : 1);
   return (
     <View
       testID="standby"
@@ -26,8 +28,8 @@ export function StandbyCard({fontSize}: {fontSize: number}) {
           tone={cue ? 'default' : 'muted'}
           numberOfLines={1}
           allowFontScaling={false}
-          style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}}>
-          {cue ? cue.name : emptyText}
+          style={getNameStyle(name, fontSizes.standbyName, nameWidth)}>
+          {name}
         </AppText>
       </View>
       {cue?.notes ? (

@@ -2,6 +2,8 @@ export interface LiveFontSizes {
   currentName: number;
   standbyName: number;
   timer: number;
+  /** The width that the sizes were computed for. */
+  width: number;
 }
 
 interface LiveFontOptions {
@@ -11,7 +13,8 @@ interface LiveFontOptions {
   height: number;
 }
 
-export const LINE_HEIGHT_EM = 1.22;
+const LINE_HEIGHT_EM = 1.22;
+const CHARACTER_WIDTH_EM = 0.6;
 
 /** Height of the captions, progress bar, padding and note, which do not scale. */
 const FIXED_HEIGHT_PX = 170;
@@ -35,5 +38,15 @@ export function getLiveFontSizes(options: LiveFontOptions): LiveFontSizes {
     currentName: currentName * fitRatio,
     standbyName: standbyName * fitRatio,
     timer: timer * fitRatio,
+    width,
+  };
+}
+
+/** Shrinks a long name to as little as half of `fullSize`. Its line keeps its height. */
+export function getNameStyle(name: string, fullSize: number, width: number) {
+  const fittingSize = width / (name.length * CHARACTER_WIDTH_EM);
+  return {
+    fontSize: Math.max(fullSize / 2, Math.min(fullSize, fittingSize)),
+    lineHeight: fullSize * LINE_HEIGHT_EM,
   };
 }

@@ -13,8 +13,7 @@ export function ZoomButtons({viewport, getFocusMs}: ZoomButtonsProps) {
   function zoomBy(factor: number): void {
     const focusX = viewport.getX(getFocusMs());
     const isInView = focusX >= 0 && focusX <= viewport.width;
-    viewport.zoomAround(isInView ? focusX : viewport.width / 2, factor);
-    viewport.notifySettled();
+    viewport.zoomBy(isInView ? focusX : viewport.width / 2, factor);
   }
 
   return (

@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import {finishTyping} from '@/hooks/useDraftText';
 import {useStableCallback} from '@/hooks/useStableCallback';
 import {animation} from '@/theme';
 
@@ -36,6 +37,7 @@ export function TouchDownTarget({
         .onBegin(() => {
           handleTouchDown();
           opacity.set(animation.pressedOpacity);
+          finishTyping();
         })
         .onFinalize(() => opacity.set(1)),
     [handleTouchDown, opacity],

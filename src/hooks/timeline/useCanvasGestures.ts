@@ -6,7 +6,7 @@ import {
   withDecay,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {commitPendingDraft} from '@/hooks/useDraftText';
+import {finishTyping} from '@/hooks/useDraftText';
 import {useStableCallback} from '@/hooks/useStableCallback';
 import type {CanvasPoint} from '@/types/timeline';
 import {useCanvasDrag, type CanvasDragOptions} from './useCanvasDrag';
@@ -34,7 +34,7 @@ export function useCanvasGestures(options: CanvasGestureOptions) {
 
   const resolvePolicy = useStableCallback(
     (point: CanvasPoint, touchId: number) => {
-      commitPendingDraft();
+      finishTyping();
       answer.set({policy: options.onTouchDown(point), touchId});
     },
   );

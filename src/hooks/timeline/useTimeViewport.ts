@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {clamp, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {useStableCallback} from '@/hooks/useStableCallback';
 import type {StoredViewport} from '@/storage/preferenceStorage';
 
@@ -103,10 +104,21 @@ export function useTimeViewport(options: TimeViewportOptions) {
       zoomAround,
       revealTime,
       notifySettled,
+      // These run on the UI thread, so that notifySettled reads the new values.
+      zoomBy(x: number, factor: number): void {
+        scheduleOnUI(() => {
+          'worklet';
+          zoomAround(x, factor);
+          scheduleOnRN(notifySettled);
+        });
+      },
       zoomToSpan(spanStartMs: number, spanEndMs: number): void {
         const fitted = fitViewport(spanStartMs, spanEndMs, width);
-        scrollToTime(fitted.startMs, 0, fitted.pxPerMs);
-        notifySettled();
+        scheduleOnUI(() => {
+          'worklet';
+          scrollToTime(fitted.startMs, 0, fitted.pxPerMs);
+          scheduleOnRN(notifySettled);
+        });
       },
     };
   }, [
