@@ -14,7 +14,7 @@ interface AppServerOptions extends NetworkScope {
   port: number;
 }
 
-export interface AppServer {
+interface AppServer {
   url: string;
   close(): Promise<void>;
 }

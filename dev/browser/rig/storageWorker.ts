@@ -1,4 +1,4 @@
-export interface StoredEntry {
+interface StoredEntry {
   storeName: string;
   key: string;
   value: string;

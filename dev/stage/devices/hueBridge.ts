@@ -11,7 +11,7 @@ import {
   type HueLights,
 } from './hueLights';
 
-export interface HueBridge {
+interface HueBridge {
   port: number;
   /** Mutated as commands arrive. */
   lights: HueLights;

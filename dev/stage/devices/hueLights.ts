@@ -27,14 +27,14 @@ export function createHueError(
 
 export function createHueLights(): HueLights {
   const state = {on: false, bri: 254, reachable: true, transitiontime: 0};
-  const createColourLight = (name: string): HueLight => ({
+  const createColorLight = (name: string): HueLight => ({
     name,
     type: 'Extended color light',
     state: {...state, hue: 8000, sat: 140},
   });
   return {
-    1: createColourLight('Table lamp'),
-    2: createColourLight('Window'),
+    1: createColorLight('Table lamp'),
+    2: createColorLight('Window'),
     3: {name: 'Mirror', type: 'Dimmable light', state},
   };
 }

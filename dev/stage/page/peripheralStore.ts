@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 /** The state of the stand-ins that live in the page. */
-export interface PeripheralState {
+interface PeripheralState {
   isWifiOn: boolean;
   isBluetoothAllowed: boolean;
   /** Newest first. */

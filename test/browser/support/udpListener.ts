@@ -8,7 +8,7 @@ import {
   type DmxFrame,
 } from '../../../dev/stage/devices/artnetPackets';
 
-export interface ReceivedDmxFrame extends DmxFrame {
+interface ReceivedDmxFrame extends DmxFrame {
   /** On this process's `performance.now()`. */
   receivedAtMs: number;
 }

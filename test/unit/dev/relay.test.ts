@@ -7,6 +7,7 @@ import {createRelayRoutes} from '../../../dev/relay/relayRoutes';
 import {createRouteMiddleware} from '../../../dev/server/routes';
 import {startHueBridge} from '../../../dev/stage/devices/hueBridge';
 import {openUdpListener} from '../../browser/support/udpListener';
+import {findFreePort} from '../../support/findFreePort';
 import {waitUntil} from '../../support/waitUntil';
 
 let server, sessionUrl, eventStream, events, listener, nextCommandId;
@@ -50,12 +51,6 @@ async function runCommands(...calls) {
 
 function openSocket(port) {
   return runCommands({type: 'open-socket', socketId: 1, port});
-}
-
-async function findFreePort() {
-  const probe = await openUdpListener();
-  await probe.close();
-  return probe.port;
 }
 
 async function isPortFree(port) {
@@ -105,7 +100,7 @@ test('frees the sockets of a page that goes away', async () => {
 
   eventStream.destroy();
 
-  await waitUntil(() => isPortFree(port));
+  await expect(waitUntil(() => isPortFree(port))).resolves.toBeUndefined();
 });
 
 test('returns the response to an HTTP request', async () => {
