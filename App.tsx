@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {AssembledApp} from '@/assemble';
@@ -8,12 +8,15 @@ import {colors} from '@/theme';
 
 export default function App({app}: {app: AssembledApp}) {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <AppContext value={app}>
-          <AppFrame />
-        </AppContext>
-      </SafeAreaProvider>
+    <GestureHandlerRootView>
+      {/* Any touch can start a long render. */}
+      <View style={styles.root} onTouchStart={app.scheduler.expectBusyThread}>
+        <SafeAreaProvider>
+          <AppContext value={app}>
+            <AppFrame />
+          </AppContext>
+        </SafeAreaProvider>
+      </View>
     </GestureHandlerRootView>
   );
 }

@@ -7,6 +7,7 @@ import {
   connectDocumentStore,
   connectPlaybackStore,
 } from '@/store/connectStores';
+import {createDelayedStoreView} from '@/store/delayedStoreView';
 import {createDocumentStore} from '@/store/documentStore';
 import {createEditorStore} from '@/store/editorStore';
 import {createLogStore} from '@/store/logStore';
@@ -32,6 +33,7 @@ export function assembleApp(rig: Rig) {
   const playback = createPlaybackStore(dispatch);
   const stores = {
     playback,
+    playbackView: createDelayedStoreView(playback, scheduler),
     document: createDocumentStore({
       rig,
       scheduler,

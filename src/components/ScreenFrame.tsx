@@ -16,8 +16,10 @@ interface ScreenFrameProps {
 export function ScreenFrame({kind, children}: ScreenFrameProps) {
   const {contentBounds, gutter} = useFrameLayout(kind);
   // A covered screen is unmounted, so that playback does not re-render it.
-  const isMounted = useDeferredValue(useIsFocused(), false);
-  if (!isMounted) {
+  const isFocused = useIsFocused();
+  // Deferred, so that mounting a screen yields to cue timers.
+  const isReadyToMount = useDeferredValue(isFocused, false);
+  if (!isFocused || !isReadyToMount) {
     return null;
   }
   return (

@@ -1,6 +1,7 @@
 import {createContext, useContext, type Context} from 'react';
-import {useStore, type StoreApi} from 'zustand';
+import {useStore} from 'zustand';
 import type {AssembledApp} from '@/assemble';
+import type {StoreView} from '@/store/delayedStoreView';
 import type {TransportSnapshot} from '@/types';
 
 type Stores = AssembledApp['stores'];
@@ -22,7 +23,9 @@ export function useApp(): AssembledApp {
   return useRequiredContext(AppContext, 'AppContext');
 }
 
-function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
+function createStoreHook<State>(
+  getStore: (stores: Stores) => StoreView<State>,
+) {
   return function useSelectedState<Value>(selector: (state: State) => Value) {
     return useStore(getStore(useApp().stores), selector);
   };
@@ -32,7 +35,7 @@ export const useConnectionStore = createStoreHook(stores => stores.connection);
 export const useDocumentStore = createStoreHook(stores => stores.document);
 export const useEditorStore = createStoreHook(stores => stores.editor);
 export const useLogStore = createStoreHook(stores => stores.log);
-export const usePlaybackStore = createStoreHook(stores => stores.playback);
+export const usePlaybackStore = createStoreHook(stores => stores.playbackView);
 export const usePreferencesStore = createStoreHook(
   stores => stores.preferences,
 );

@@ -24,6 +24,8 @@ export interface Scheduler {
   scheduleAfter(delayMs: number, callback: () => void): CancelTimer;
   /** Wakes early and spins to `deadlineMs`. It costs processor time: use it for cues only. */
   schedulePreciseAt(deadlineMs: number, callback: () => void): CancelTimer;
+  /** Makes precise timers wake earlier for the next few seconds. */
+  expectBusyThread(): void;
 }
 
 /** A time that changes linearly: `valueMs + rate * (clock.now() - atMs)`. */

@@ -1,56 +1,79 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type {Alarm, CancelTimer, Clock, Scheduler} from '@/types';
+import {createSpinBudget} from './spinBudget';
 
 interface Timer {
   deadlineMs: number;
   callback: () => void;
 }
 
+/** An ordinary timer does not start this close to a precise deadline. */
+const PRECISE_CLEARANCE_MS = 5;
+
 export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
   // Both queues are sorted by deadlineMs, then by insertion order.
   const preciseTimers: Timer[] = [];
   const ordinaryTimers: Timer[] = [];
+  const spinBudget = createSpinBudget(alarm.jitterMs);
   let alarmAtMs = Infinity;
   let isRunningTimers = false;
 
-  function getPreciseWakeMs(): number {
-    return (preciseTimers[0]?.deadlineMs ?? Infinity) - alarm.jitterMs;
+  function getNextDeadlineMs(queue: Timer[]): number {
+    return queue[0]?.deadlineMs ?? Infinity;
   }
 
-  function getOrdinaryWakeMs(): number {
-    return ordinaryTimers[0]?.deadlineMs ?? Infinity;
+  function getPreciseWakeMs(): number {
+    const deadlineMs = getNextDeadlineMs(preciseTimers);
+    return deadlineMs - spinBudget.getLeadMs(deadlineMs);
   }
 
   function updateAlarm(): void {
-    const wakeAtMs = Math.min(getPreciseWakeMs(), getOrdinaryWakeMs());
-    if (isRunningTimers || wakeAtMs === alarmAtMs) {
+    if (isRunningTimers) {
       return;
     }
-    if (wakeAtMs === Infinity) {
+    const nowMs = clock.now();
+    const wakeAtMs = Math.max(
+      nowMs,
+      Math.min(getPreciseWakeMs(), getNextDeadlineMs(ordinaryTimers)),
+    );
+    // An alarm that is already set earlier is kept: it re-arms when it fires.
+    if (wakeAtMs < alarmAtMs) {
+      alarmAtMs = wakeAtMs;
+      alarm.set(wakeAtMs - nowMs, runDueTimers);
+    } else if (wakeAtMs === Infinity) {
       alarmAtMs = Infinity;
       alarm.clear();
-    } else if (wakeAtMs < alarmAtMs) {
-      // An alarm that is already set earlier is kept: it re-arms when it fires.
-      alarmAtMs = wakeAtMs;
-      alarm.set(Math.max(0, wakeAtMs - clock.now()), runDueTimers);
     }
   }
 
-  /** Precise timers go first, so that ordinary work cannot delay a cue. */
-  function takeDueTimer(): Timer | undefined {
+  /** Ordinary timers still run during a spin, but never so late as to delay a cue. */
+  function takeNextTimer(): Timer | undefined {
     const nowMs = clock.now();
-    if (getPreciseWakeMs() <= nowMs) {
-      return preciseTimers.shift();
+    const ordinaryAtMs = Math.max(nowMs, getNextDeadlineMs(ordinaryTimers));
+    if (getPreciseWakeMs() > nowMs) {
+      return ordinaryAtMs === nowMs ? ordinaryTimers.shift() : undefined;
     }
-    return getOrdinaryWakeMs() <= nowMs ? ordinaryTimers.shift() : undefined;
+    const clearanceMs = getNextDeadlineMs(preciseTimers) - ordinaryAtMs;
+    return clearanceMs > PRECISE_CLEARANCE_MS
+      ? ordinaryTimers.shift()
+      : preciseTimers.shift();
+  }
+
+  function spinUntil(deadlineMs: number): void {
+    const nowMs = clock.now();
+    if (nowMs < deadlineMs) {
+      spinBudget.recordSpin(nowMs, deadlineMs);
+      clock.spinUntil(deadlineMs);
+    }
   }
 
   function runDueTimers(): void {
+    spinBudget.recordDelay(clock.now() - alarmAtMs, clock.now());
     alarmAtMs = Infinity;
     isRunningTimers = true;
     try {
-      for (let timer = takeDueTimer(); timer; timer = takeDueTimer()) {
-        clock.spinUntil(timer.deadlineMs);
+      for (let timer = takeNextTimer(); timer; timer = takeNextTimer()) {
+        spinUntil(timer.deadlineMs);
         timer.callback();
       }
     } finally {
@@ -79,5 +102,9 @@ export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
       addTimer(ordinaryTimers, {deadlineMs: clock.now() + delayMs, callback}),
     schedulePreciseAt: (deadlineMs, callback) =>
       addTimer(preciseTimers, {deadlineMs, callback}),
+    expectBusyThread() {
+      spinBudget.recordDelay(Infinity, clock.now());
+      updateAlarm();
+    },
   };
 }

@@ -2,7 +2,6 @@ import partition from 'lodash/partition';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
-import {useShallow} from 'zustand/react/shallow';
 import {shallow} from 'zustand/shallow';
 import {getCueEndMs} from '@/document/chains';
 import {traceBlockDetail} from '@/hooks/timeline/geometry/blockDetailPaths';
@@ -38,30 +37,35 @@ interface OutlineProps {
 
 /** With more blocks than this in a tile, only those with room get a label. */
 const MAX_BLOCK_VIEW_COUNT = 12;
+const STATUSES = ['running', 'failed', 'standby'] as const;
 
 function StatusOutlines({cues, traceBlocks}: OutlineProps) {
-  const selectedCues = useEditorStore(
-    useShallow(state => cues.filter(cue => state.selectedCueIds.has(cue.id))),
+  const selectionPath = useEditorStore(state =>
+    traceBlocks(cues.filter(cue => state.selectedCueIds.has(cue.id))),
   );
-  const statuses = usePlaybackStore(
-    useShallow(state => cues.map(cue => getCueStatus(state, cue.id))),
-  );
+  // One string, so that an unchanged result causes no render.
+  const statusPaths = usePlaybackStore(state => {
+    const activeCues = cues.filter(cue => getCueStatus(state, cue.id));
+    return STATUSES.map(status =>
+      traceBlocks(
+        activeCues.filter(cue => getCueStatus(state, cue.id) === status),
+      ),
+    ).join(';');
+  }).split(';');
   return (
     <>
       <OptionalPath
-        d={traceBlocks(selectedCues)}
+        d={selectionPath}
         fill={colors.text}
         fillOpacity={0.2}
         stroke={colors.text}
         strokeWidth={3}
         strokeLinejoin="round"
       />
-      {(['running', 'failed', 'standby'] as const).map(status => (
+      {STATUSES.map((status, statusIndex) => (
         <OptionalPath
           key={status}
-          d={traceBlocks(
-            cues.filter((_cue, index) => statuses[index] === status),
-          )}
+          d={statusPaths[statusIndex]}
           stroke={colors[status]}
           strokeWidth={2}
           strokeLinejoin="round"
@@ -169,7 +173,9 @@ function LaneTileView(props: LaneTileProps) {
 export const LaneTile = memo(
   LaneTileView,
   ({cues: previousCues, ...previousProps}, {cues, ...props}) =>
-    shallow(previousProps, props) && shallow(previousCues, cues),
+    shallow(previousProps, props) &&
+    cues.length === previousCues.length &&
+    cues.every((cue, index) => cue === previousCues[index]),
 );
 
 const styles = StyleSheet.create({

@@ -64,3 +64,40 @@ test('keeps later timers when a callback throws', () => {
   time.advanceTo(100);
   expect(calls).toEqual([['later', 20]]);
 });
+
+test('wakes earlier for a cue after the alarm was delayed', () => {
+  const {time, scheduler, recordCall} = createFixture({jitterMs: 4});
+  scheduler.scheduleAt(10, recordCall('frame'));
+  scheduler.schedulePreciseAt(200, recordCall('cue'));
+  time.stallFor(30);
+  time.advanceBy(0);
+  expect(time.getAlarmTime()).toBeLessThan(180);
+});
+
+test('returns to the jitter lead once the thread has been quiet', () => {
+  const {time, scheduler, recordCall} = createFixture({jitterMs: 4});
+  scheduler.expectBusyThread();
+  scheduler.schedulePreciseAt(60_000, recordCall('cue'));
+  expect(time.getAlarmTime()).toBe(59_996);
+});
+
+test('runs an ordinary timer on time while spinning to a cue', () => {
+  const {time, scheduler, calls, recordCall} = createFixture();
+  scheduler.expectBusyThread();
+  scheduler.schedulePreciseAt(100, recordCall('cue'));
+  scheduler.scheduleAt(85, recordCall('frame'));
+  time.advanceTo(80);
+  expect(calls).toEqual([
+    ['frame', 85],
+    ['cue', 100],
+  ]);
+});
+
+test('yields the thread during an endless run of closely spaced cues', () => {
+  const {time, scheduler} = createFixture({jitterMs: 5});
+  const scheduleNextCue = () =>
+    scheduler.schedulePreciseAt(time.clock.now() + 2, scheduleNextCue);
+  scheduleNextCue();
+  time.fireAlarmEarly();
+  expect(time.clock.now()).toBeLessThan(150);
+});
