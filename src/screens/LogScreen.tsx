@@ -14,9 +14,6 @@ import {colors, layoutStyles, radii, sizes, spacing} from '@/theme';
 import type {LogEntry} from '@/types';
 import {formatQuantity} from '@/utils/quantityText';
 
-// New entries push the list down only while it is at the top.
-const CONTENT_POSITION = {autoscrollToTopThreshold: sizes.control};
-
 function renderEntry({item: entry}: {item: LogEntry}) {
   const tone = entry.ok ? 'soft' : 'failed';
   return (
@@ -38,6 +35,28 @@ function renderEntry({item: entry}: {item: LogEntry}) {
   );
 }
 
+/** Holds its entries still while it is scrolled away from the newest. */
+function EntryList({entries}: {entries: readonly LogEntry[]}) {
+  const [heldEntries, setHeldEntries] = useState<typeof entries | null>(null);
+  const shownEntries = heldEntries ?? entries;
+  const newestFirst = useMemo(
+    () => [...shownEntries].reverse(),
+    [shownEntries],
+  );
+  return (
+    <FlashList
+      tabIndex={0}
+      data={newestFirst}
+      keyExtractor={entry => entry.id}
+      maintainVisibleContentPosition={{disabled: true}}
+      renderItem={renderEntry}
+      onScroll={({nativeEvent}) =>
+        setHeldEntries(nativeEvent.contentOffset.y > 0 ? shownEntries : null)
+      }
+    />
+  );
+}
+
 export function LogScreen() {
   const entries = useDeferredValue(useLogStore(state => state.entries));
   const clearLog = useLogStore(state => state.clearLog);
@@ -45,10 +64,6 @@ export function LogScreen() {
   const [isFailureFilterOn, setFailureFilterOn] = useState(false);
   const failures = useMemo(() => entries.filter(entry => !entry.ok), [entries]);
   const filteredEntries = isFailureFilterOn ? failures : entries;
-  const newestFirst = useMemo(
-    () => [...filteredEntries].reverse(),
-    [filteredEntries],
-  );
 
   function confirmClear(): void {
     openDialog({
@@ -80,21 +95,14 @@ export function LogScreen() {
           onPress={confirmClear}
         />
       </ScreenHeader>
-      {newestFirst.length === 0 ? (
+      {filteredEntries.length === 0 ? (
         <EmptyPanel
           icon="file-text"
           title={isFailureFilterOn ? 'No failures' : 'Nothing sent yet'}
           help="Each cue that you fire is listed here, with failures in red."
         />
       ) : (
-        <FlashList
-          key={String(isFailureFilterOn)}
-          tabIndex={0}
-          data={newestFirst}
-          keyExtractor={entry => entry.id}
-          maintainVisibleContentPosition={CONTENT_POSITION}
-          renderItem={renderEntry}
-        />
+        <EntryList key={String(isFailureFilterOn)} entries={filteredEntries} />
       )}
     </>
   );

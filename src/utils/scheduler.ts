@@ -9,6 +9,8 @@ interface Timer {
 
 /** An ordinary timer does not start this close to a precise deadline. */
 const PRECISE_CLEARANCE_MS = 5;
+/** After this long the thread is yielded to input, even if more timers are due. */
+const MAX_RUN_MS = 100;
 
 export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
   // Both queues are sorted by deadlineMs, then by insertion order.
@@ -59,22 +61,24 @@ export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
       : preciseTimers.shift();
   }
 
-  function spinUntil(deadlineMs: number): void {
-    const nowMs = clock.now();
-    if (nowMs < deadlineMs) {
-      spinBudget.recordSpin(nowMs, deadlineMs);
-      clock.spinUntil(deadlineMs);
-    }
+  function runTimer({deadlineMs, callback}: Timer): void {
+    const startMs = clock.now();
+    clock.spinUntil(deadlineMs);
+    callback();
+    spinBudget.recordThreadUse(startMs, clock.now());
   }
 
   function runDueTimers(): void {
     spinBudget.recordDelay(clock.now() - alarmAtMs, clock.now());
+    const yieldAtMs = clock.now() + MAX_RUN_MS;
     alarmAtMs = Infinity;
     isRunningTimers = true;
     try {
       for (let timer = takeNextTimer(); timer; timer = takeNextTimer()) {
-        spinUntil(timer.deadlineMs);
-        timer.callback();
+        runTimer(timer);
+        if (clock.now() >= yieldAtMs) {
+          break;
+        }
       }
     } finally {
       isRunningTimers = false;

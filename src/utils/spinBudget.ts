@@ -35,9 +35,10 @@ export function createSpinBudget(minLeadMs: number) {
         peak = {leadMs, atMs: nowMs};
       }
     },
-    recordSpin(startMs: number, endMs: number): void {
+    recordThreadUse(startMs: number, endMs: number): void {
       const spentMs = (endMs - startMs) * (1 - MAX_DUTY_CYCLE);
-      credit = {remainingMs: getCreditMs(startMs) - spentMs, atMs: endMs};
+      const remainingMs = Math.max(0, getCreditMs(startMs) - spentMs);
+      credit = {remainingMs, atMs: endMs};
     },
   };
 }

@@ -24,7 +24,7 @@ const LONG_PRESS_MS = 800;
 const SETTLE_MS = 120;
 const PINCH_SPAN_PX = 100;
 
-async function getCentre(target: TouchTarget): Promise<Point> {
+export async function getCentre(target: TouchTarget): Promise<Point> {
   if ('x' in target) {
     return target;
   }
