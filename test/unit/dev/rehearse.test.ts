@@ -88,6 +88,8 @@ describe('with first-light.json', () => {
   test('panic sends zeros on every universe of the show', async () => {
     await getStatusAfter('go', 'panic');
 
+    // Universes are sent independently, so either one's zeros can arrive first.
+    await waitUntil(() => node.getDmxLevel(1, 0) === 0);
     await waitUntil(() => node.getDmxLevel(1, 1) !== undefined);
     expect([node.getDmxLevel(1, 0), node.getDmxLevel(1, 1)]).toEqual([0, 0]);
   });
