@@ -15,6 +15,7 @@ import {readAnchor} from '@/utils/clock';
 import {replaySkippedCues, restoreStage, rewindToRow} from './restore';
 import {
   cancelCues,
+  removeRun,
   removeRunIfEnded,
   sortRunningCues,
   startCue,
@@ -23,6 +24,7 @@ import {
 } from './runs';
 import {
   captureEntryLevels,
+  findRun,
   getActiveCues,
   getPlayhead,
   isAnythingRunning,
@@ -65,12 +67,12 @@ export function fireStandbyChain(session: Session, nowMs: number): void {
   const chain = getChainIndex(cues).chainByRowIndex[rowIndex];
   const positionMs = getGoPositionMs(cues, rowIndex);
   const {isRestorePending, phase} = session;
-  if (
-    isRestorePending ||
-    phase !== 'started' ||
-    session.runByChain.has(chain)
-  ) {
+  const previousRun = session.runByChain.get(chain);
+  if (isRestorePending || phase !== 'started') {
     rewindToRow(session, chain.headIndex, STOP_FADE_MS, nowMs);
+  } else if (previousRun) {
+    // An edit linked a running chain under the standby cue. Its fired cues stay fired.
+    removeRun(session, previousRun, nowMs);
   }
   markSequenceStarted(session);
   const run = startRun(
@@ -127,6 +129,14 @@ function startFromPosition(
   standByNextHead(session, nextHeadIndex);
 }
 
+/** An edit recomputes Play's next chain from the playhead, which would undo a forward pick. */
+function markSkippedCuesFired(session: Session, nextHeadIndex: number): void {
+  getActiveCues(session)
+    .slice(0, nextHeadIndex)
+    .filter(cue => !findRun(session, cue.id))
+    .forEach(cue => session.firedCueIds.add(cue.id));
+}
+
 /** Play. After a GO it takes over the running chains, unless that would skip a chain. */
 export function startPlay(session: Session, nowMs: number): void {
   const cues = getActiveCues(session);
@@ -153,6 +163,7 @@ export function startPlay(session: Session, nowMs: number): void {
       playhead: createRunningAnchor(playheadMs, nowMs),
       nextHeadIndex: standbyIndex ?? cues.length,
     };
+    markSkippedCuesFired(session, session.play.nextHeadIndex);
   } else {
     startFromPosition(session, playheadMs, true, nowMs);
   }

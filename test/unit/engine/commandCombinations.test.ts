@@ -99,6 +99,50 @@ test('Play runs from a pick made while paused with nothing left to resume', asyn
   expect(engine.getSendTimes()).toEqual(['1@0', '4@1000', '5@2000']);
 });
 
+test('an edit under Play does not bring back the cues that a pick skipped', async () => {
+  const cues = [buildSoundCue('bed', 0, 10_000), ...buildCalledCues(4)];
+  const engine = await startEngine('go', {cues});
+  await engine.dispatchAt(500, 'set-standby', {cueId: '4'});
+  await engine.dispatch('play');
+  await engine.updateShow({cues: [...cues, buildOscCue('5', 4000)]});
+  await engine.advanceTo(5000);
+  expect(engine.getSentIds()).toEqual(['bed', '4', '5']);
+});
+
+test('GO repeats no cue of a running chain that was linked under standby', async () => {
+  const engine = await startEngine('go', {
+    cues: [
+      ...buildChain([
+        buildSoundCue('bed', 0, 10_000),
+        buildOscCue('tail', 5000),
+      ]),
+      buildOscCue('call', 1000),
+    ],
+  });
+  await engine.advanceTo(500);
+  await engine.updateShow({
+    cues: buildChain([
+      buildOscCue('call', 0),
+      buildSoundCue('bed', 0, 10_000),
+      buildOscCue('tail', 5000),
+    ]),
+  });
+  await engine.dispatchAt(1000, 'go');
+  await engine.advanceTo(10_000);
+  expect(engine.getSentIds()).toEqual(['bed', 'call', 'tail']);
+});
+
+test('an edit after a seek while paused logs no skipped cue', async () => {
+  const cues = buildCalledCues(4);
+  const engine = await startEngine('play', {cues});
+  await engine.dispatchAt(500, 'pause');
+  await engine.dispatch('seek', {positionMs: 2500});
+  await engine.updateShow({cues: [...cues, buildOscCue('5', 4000)]});
+  await engine.dispatch('play');
+  await engine.advanceTo(5000);
+  expect(engine.sends.map(send => send.cueId)).toEqual(['1', '4', '5']);
+});
+
 describe('a sequence that is twice in the setlist', () => {
   const show = {
     ...buildSetlistShow(
