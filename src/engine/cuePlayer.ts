@@ -1,8 +1,8 @@
 import {getOscDestination} from '@/document/cueReferences';
+import {getExpiryAtMs, TOO_LATE} from '@/document/lateCues';
 import type {
   AudioDriver,
   Clock,
-  Cue,
   CueKind,
   MessageCueKind,
   OutputRouter,
@@ -19,7 +19,6 @@ import {createOscCurveOutput} from './oscCurves';
 import {getUsedUniverses} from './showQueries';
 import type {ActiveCue} from './types';
 
-const MAX_TRIGGER_LATENESS_MS = 2000;
 const MESSAGE_CUE_KINDS: readonly MessageCueKind[] = [
   'osc',
   'midi',
@@ -42,13 +41,6 @@ function hasKind<Kind extends CueKind>(
   kinds: readonly Kind[],
 ): activeCue is ActiveCue & ActiveCue<Kind> {
   return kinds.some(kind => kind === activeCue.cue.kind);
-}
-
-/** A trigger is an event rather than a state, so sending it late does harm. */
-function isTrigger(cue: Cue): boolean {
-  return cue.kind === 'midi'
-    ? cue.payload.type !== 'pc'
-    : cue.kind === 'osc' || cue.kind === 'ble';
 }
 
 /**
@@ -88,12 +80,9 @@ export function createCuePlayer(options: CuePlayerOptions) {
     activeCue: ActiveCue<MessageCueKind>,
     nowMs: number,
   ): void {
-    const {cue, dueAtMs} = activeCue;
-    if (isTrigger(cue) && nowMs - dueAtMs > MAX_TRIGGER_LATENESS_MS) {
-      const message = `Not sent: more than ${
-        MAX_TRIGGER_LATENESS_MS / 1000
-      } s late.`;
-      outputs.logCueResult(activeCue, {ok: false, message});
+    const {cue} = activeCue;
+    if (nowMs > getExpiryAtMs(activeCue)) {
+      outputs.logCueResult(activeCue, TOO_LATE);
       return;
     }
     outputs.sendCue(activeCue);
@@ -172,6 +161,7 @@ export function createCuePlayer(options: CuePlayerOptions) {
     stopOutputs(): void {
       notes.releaseAllNotes();
       outputs.stopVideo();
+      outputs.cancelBacklog();
     },
 
     fadeOutDmx(fadeMs: number, nowMs: number): void {

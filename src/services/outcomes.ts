@@ -23,6 +23,7 @@ export const TIMED_OUT = createFailure('Timed out after 1 s.');
 export const NO_LINK = createFailure('No Wi-Fi or Ethernet connection.');
 export const NO_ADDRESS = createFailure('Enter its IP address in Devices.');
 export const CANCELLED_BY_PANIC = createFailure('Cancelled by Panic.');
+export const CANCELLED_BY_STOP = createFailure('Cancelled by Stop.');
 export const SESSION_CLOSED = createFailure(
   'Cancelled, because the show was closed or the device was changed.',
 );

@@ -119,6 +119,9 @@ export function createOutputRouter({
     stopVideo() {
       pools.video.sessions.forEach(player => player.stopPlayback());
     },
+    cancelBacklog() {
+      pools.osc.sessions.forEach(target => target.cancelBacklog());
+    },
     panic() {
       listSessions(pools, DEVICE_KINDS).forEach(session => session.panic?.());
     },

@@ -42,6 +42,8 @@ export interface OutputRouter {
   pauseVideo(): void;
   resumeVideo(): void;
   stopVideo(): void;
+  /** For Stop. Queued OSC messages are dropped, unless they are about to be sent. */
+  cancelBacklog(): void;
   /** Drops queued sends, silences MIDI and stops video. */
   panic(): void;
   /** Logs a cue that the engine handled itself: audio, or a skipped cue. */

@@ -1,3 +1,4 @@
+import {getExpiryAtMs} from '@/document/lateCues';
 import {parseHexBytes} from '@/protocols/hex';
 import type {BleConnector} from '@/services/ble/connector';
 import {
@@ -15,6 +16,7 @@ import type {
   BleCharacteristic,
   BleConnection,
   BlePayload,
+  FiredCue,
   Result,
 } from '@/types';
 
@@ -68,7 +70,7 @@ export function openBleOutput(
 ): BleOutput {
   const {rig, scheduler} = context;
   const {bleId} = context.device;
-  const pendingSends = createPendingSends(scheduler);
+  const pendingSends = createPendingSends(context);
   const backoff = createBackoff(scheduler, RECONNECT_DELAYS_MS, connect);
   const attemptListeners: Array<(result: Result<BleConnection>) => void> = [];
   let connection: BleConnection | null = null;
@@ -115,8 +117,13 @@ export function openBleOutput(
     });
   }
 
-  async function writeOnceConnected(payload: BlePayload): Promise<SendOutcome> {
-    const pendingOutcome = pendingSends.add(() => writePayload(payload));
+  async function writeOnceConnected(
+    firedCue: FiredCue<'ble'>,
+  ): Promise<SendOutcome> {
+    const pendingOutcome = pendingSends.add(
+      () => writeCue(firedCue),
+      getExpiryAtMs(firedCue),
+    );
     connect();
     const outcome = await pendingOutcome;
     if (outcome === TIMED_OUT) {
@@ -125,12 +132,12 @@ export function openBleOutput(
     return outcome;
   }
 
-  async function writePayload(payload: BlePayload): Promise<SendOutcome> {
+  async function writeCue(firedCue: FiredCue<'ble'>): Promise<SendOutcome> {
     const usedConnection = connection;
     if (!usedConnection) {
-      return writeOnceConnected(payload);
+      return writeOnceConnected(firedCue);
     }
-    const write = prepareWrite(usedConnection, payload);
+    const write = prepareWrite(usedConnection, firedCue.cue.payload);
     if (!write.ok) {
       return write;
     }
@@ -170,7 +177,7 @@ export function openBleOutput(
 
   connect();
   return {
-    send: ({cue}) => writePayload(cue.payload),
+    send: writeCue,
     listCharacteristics,
     async test() {
       const result = await listCharacteristics();

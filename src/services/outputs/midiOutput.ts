@@ -1,3 +1,4 @@
+import {getExpiryAtMs} from '@/document/lateCues';
 import {
   encodeMidiMessage,
   encodeMidiNoteOff,
@@ -5,7 +6,7 @@ import {
 } from '@/protocols/midi';
 import {CANCELLED_BY_PANIC} from '@/services/outcomes';
 import type {DeviceContext, Output, SendOutcome} from '@/services/session';
-import type {MidiPayload} from '@/types';
+import type {FiredCue, MidiPayload} from '@/types';
 import {openMidiPort} from './midiPort';
 
 interface MidiOutput extends Output<'midi'> {
@@ -35,13 +36,19 @@ export function openMidiOutput(context: DeviceContext): MidiOutput {
     }
   }
 
-  function startNote(note: MidiPayload): Promise<SendOutcome> {
+  function sendMessage(firedCue: FiredCue<'midi'>): Promise<SendOutcome> {
+    const bytes = encodeMidiMessage(firedCue.cue.payload);
+    return port.sendBytes(bytes, getExpiryAtMs(firedCue));
+  }
+
+  function startNote(firedCue: FiredCue<'midi'>): Promise<SendOutcome> {
+    const note = firedCue.cue.payload;
     const heldNote = heldNotes.get(getNoteKey(note));
     if (heldNote) {
       // Some instruments need one note-off for each note-on of a pitch.
       sendNoteOff(heldNote);
     }
-    const noteOnOutcome = port.sendBytes(encodeMidiMessage(note));
+    const noteOnOutcome = sendMessage(firedCue);
     const cueCount = (heldNote?.cueCount ?? 0) + 1;
     heldNotes.set(getNoteKey(note), {note, noteOnOutcome, cueCount});
     return noteOnOutcome;
@@ -65,10 +72,10 @@ export function openMidiOutput(context: DeviceContext): MidiOutput {
   }
 
   return {
-    send: ({cue: {payload}}) =>
-      payload.type === 'note'
-        ? startNote(payload)
-        : port.sendBytes(encodeMidiMessage(payload)),
+    send: firedCue =>
+      firedCue.cue.payload.type === 'note'
+        ? startNote(firedCue)
+        : sendMessage(firedCue),
     releaseNote,
     test: port.test,
     reconnect: port.reconnect,

@@ -20,7 +20,7 @@ export function openMidiPort(context: DeviceContext) {
   const {rig, scheduler} = context;
   const portId = context.device.midiPortId;
   const timeoutOptions = {rig, scheduler, rejectionFailure: PORT_UNAVAILABLE};
-  const pendingSends = createPendingSends(scheduler);
+  const pendingSends = createPendingSends(context);
   const backoff = createBackoff(scheduler, REOPEN_DELAYS_MS, reconnect);
   const stopWatchingPorts = rig.midi.subscribeToPortChanges(reconnect);
   let pendingOpen: Promise<Result> | null = null;
@@ -61,13 +61,16 @@ export function openMidiPort(context: DeviceContext) {
     return pendingOpen;
   }
 
-  async function sendBytes(bytes: Uint8Array): Promise<SendOutcome> {
+  async function sendBytes(
+    bytes: Uint8Array,
+    expiryAtMs = Infinity,
+  ): Promise<SendOutcome> {
     if (portId === null) {
       return NO_PORT;
     }
     if (!isOpen) {
       reconnect();
-      return pendingSends.add(() => sendBytes(bytes));
+      return pendingSends.add(() => sendBytes(bytes), expiryAtMs);
     }
     const sentAtMs = rig.clock.now();
     const result = await settleWithTimeout(

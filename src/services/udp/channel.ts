@@ -12,6 +12,7 @@ import {
 import {createRepeatLog} from './repeatLog';
 import {
   createSendQueue,
+  type PacketExpiry,
   type PacketKind,
   type QueuedPacket,
   type SendQueue,
@@ -22,11 +23,16 @@ const REOPEN_DELAYS_MS = [0, 250, 500, 1000];
 /** Packets of one stream keep their order. Streams do not wait for each other. */
 export interface UdpStream {
   /** Is tried even during the back-off. The caller logs the outcome. */
-  sendCue(kind: PacketKind, bytes: Uint8Array): Promise<SendOutcome>;
+  sendCue(
+    kind: PacketKind,
+    bytes: Uint8Array,
+    expiry?: PacketExpiry,
+  ): Promise<SendOutcome>;
   /** Is logged only when such packets begin to fail and when they recover. */
   sendRepeat(kind: PacketKind, bytes: Uint8Array): void;
   /** Affects only the device's health. */
   sendUnlogged(kind: PacketKind, bytes: Uint8Array): void;
+  expireQueuedPackets(expiry: PacketExpiry): void;
 }
 
 interface UdpChannelOptions {
@@ -144,7 +150,7 @@ export function createUdpChannel(options: UdpChannelOptions) {
     }
 
     return {
-      sendCue(kind, bytes) {
+      sendCue(kind, bytes, expiry) {
         if (!socket) {
           openSocket();
         }
@@ -153,12 +159,13 @@ export function createUdpChannel(options: UdpChannelOptions) {
             repeatLog.recordCueResult(outcome);
             resolve(outcome);
           }
-          submit({kind, bytes, onResult});
+          submit({kind, bytes, expiry, onResult});
         });
       },
       sendRepeat: (kind, bytes) =>
         submit({kind, bytes, onResult: repeatLog.recordRepeatResult}),
       sendUnlogged: (kind, bytes) => submit({kind, bytes, onResult: noop}),
+      expireQueuedPackets: queue.expireAll,
     };
   }
 

@@ -3,7 +3,7 @@ import type {SendOutcome, ServiceContext} from '@/services/session';
 import {createTimer} from '@/utils/timer';
 import type {MonitoredSocket} from './monitoredSocket';
 
-const MAX_CALLBACK_WAIT_MS = 4;
+const MAX_CALLBACK_WAIT_MS = 2;
 
 /**
  * - `message`: always sent, in order.
@@ -12,9 +12,16 @@ const MAX_CALLBACK_WAIT_MS = 4;
  */
 export type PacketKind = 'message' | 'state' | 'sample';
 
+/** A packet that is still queued after `atMs` is not sent, and gets `failure`. */
+export interface PacketExpiry {
+  atMs: number;
+  failure: Failure;
+}
+
 export interface QueuedPacket {
   kind: PacketKind;
   bytes: Uint8Array;
+  expiry?: PacketExpiry;
   onResult(outcome: SendOutcome): void;
 }
 
@@ -66,7 +73,11 @@ export function createSendQueue({rig, scheduler, getSocket}: SendQueueOptions) {
       }
       waitTimer.stop();
       queuedPackets.shift();
-      transmit(socket, packet);
+      if (packet.expiry && rig.clock.now() > packet.expiry.atMs) {
+        packet.onResult(packet.expiry.failure);
+      } else {
+        transmit(socket, packet);
+      }
     }
   }
 
@@ -94,7 +105,22 @@ export function createSendQueue({rig, scheduler, getSocket}: SendQueueOptions) {
     queuedPackets.splice(0).forEach(packet => packet.onResult(failure));
   }
 
-  return {enqueue, flush, failAll, isEmpty: () => queuedPackets.length === 0};
+  /** A packet keeps its own expiry if that is earlier. */
+  function expireAll(expiry: PacketExpiry): void {
+    for (const packet of queuedPackets) {
+      if (!packet.expiry || expiry.atMs < packet.expiry.atMs) {
+        packet.expiry = expiry;
+      }
+    }
+  }
+
+  return {
+    enqueue,
+    flush,
+    failAll,
+    expireAll,
+    isEmpty: () => queuedPackets.length === 0,
+  };
 }
 
 export type SendQueue = ReturnType<typeof createSendQueue>;

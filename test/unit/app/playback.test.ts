@@ -6,7 +6,7 @@ import {encodeOscMessage} from '@/protocols/osc';
 import {createFakeRig} from '../../fakes/fakeRig';
 import {openShowInApp} from '../../support/appHarness';
 import {buildChain, buildCue} from '../../support/builders';
-import {DEVICES} from '../../support/fakeDevices';
+import {buildSendableCue, DEVICES} from '../../support/fakeDevices';
 
 /** Its address is `/${number}`. */
 function buildOscCue(number, startMs, durationMs = 0) {
@@ -40,6 +40,58 @@ test('a GO before the socket has bound sends its whole burst in order', async ()
   await app.rig.time.advanceByAsync(1);
   expectDeliveredCues(app, numbers);
 });
+
+describe('OSC cues that outrun their socket', () => {
+  async function startBurst(cueCount) {
+    const app = openApp(
+      buildChain(range(cueCount).map(n => buildOscCue(n, 0))),
+    );
+    app.rig.udp.setBehavior({delayMs: 4});
+    app.dispatch('go');
+    await app.rig.time.advanceByAsync(0);
+    return app;
+  }
+
+  function expectLastResult(app, {sentByMs, message}) {
+    expect(app.rig.udp.sentPackets.at(-1).atMs).toBe(sentByMs);
+    expect(app.getLogEntries().findLast(entry => !entry.ok).message).toContain(
+      message,
+    );
+  }
+
+  test('are logged red and not sent once they are 2 s late', async () => {
+    const app = await startBurst(1100);
+    await app.rig.time.advanceByAsync(5000);
+    expectLastResult(app, {sentByMs: 2000, message: 'more than 2 s late'});
+  });
+
+  test('are cancelled 0.1 s after Stop', async () => {
+    const app = await startBurst(200);
+    app.dispatch('stop');
+    await app.rig.time.advanceByAsync(1000);
+    expectLastResult(app, {sentByMs: 100, message: 'Cancelled by Stop'});
+  });
+});
+
+test.each(['midi', 'ble'])(
+  'a %s cue that passes 2 s late while its device connects is not sent',
+  async kind => {
+    const app = openShowInApp(createFakeRig(), {
+      cues: [buildSendableCue(kind, '1', {startMs: 100, durationMs: 5000})],
+      devices: [DEVICES[kind]],
+    });
+    const {time} = app.rig;
+    app.dispatch('play');
+    time.stallFor(1900);
+    // Any command fires the overdue cue. The device connects only once promises settle.
+    app.dispatch('play');
+    time.stallFor(500);
+    await time.advanceByAsync(1000);
+    expect(app.getLogEntries()).toMatchObject([
+      {ok: false, message: expect.stringContaining('more than 2 s late')},
+    ]);
+  },
+);
 
 describe('undoing a deletion during a run', () => {
   async function deleteAndUndo(rowIndex) {

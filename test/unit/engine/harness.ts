@@ -48,6 +48,7 @@ function createRecordingRouter(clock) {
     pauseVideo: () => recorded.controlCalls.push('pauseVideo'),
     resumeVideo: () => recorded.controlCalls.push('resumeVideo'),
     stopVideo: () => recorded.controlCalls.push('stopVideo'),
+    cancelBacklog() {},
     panic: () => recorded.controlCalls.push('panic'),
   };
   return {outputs, recorded};

@@ -17,7 +17,7 @@ function buildSample(address) {
 }
 
 test('cues keep their order when concurrent sends would not', async () => {
-  const delayLists = fc.array(fc.integer({min: 0, max: 4}), {minLength: 2});
+  const delayLists = fc.array(fc.integer({min: 0, max: 2}), {minLength: 2});
   await fc.assert(
     fc.asyncProperty(delayLists, async delaysMs => {
       const {rig, fireCue, advanceBy} = await startServices([DEVICES.osc]);
@@ -32,12 +32,12 @@ test('cues keep their order when concurrent sends would not', async () => {
   );
 });
 
-test('a slow callback delays the next cue by 4 ms at most', async () => {
+test('a slow callback delays the next cue by 2 ms at most', async () => {
   const {rig, fireCue, advanceBy} = await startServices([DEVICES.osc]);
   rig.udp.setBehavior({delayMs: 500});
   range(3).forEach(() => fireCue('osc'));
   await advanceBy(20);
-  expect(rig.udp.sentPackets.map(({atMs}) => atMs)).toEqual([0, 4, 8]);
+  expect(rig.udp.sentPackets.map(({atMs}) => atMs)).toEqual([0, 2, 4]);
 });
 
 test('time in the queue does not count towards the timeout', async () => {
