@@ -13,14 +13,14 @@ import {createTimer} from '@/utils/timer';
 import {createTakeBuffer, readNumericValue} from './takeBuffer';
 
 const PUBLISH_INTERVAL_MS = 100;
-const MAX_HEARD_ADDRESS_COUNT = 64;
-const MAX_HEARD_VALUE_COUNT = 16;
+const MAX_LISTED_ADDRESS_COUNT = 64;
+const MAX_LISTED_VALUE_COUNT = 16;
 
 export const IDLE_RECORDER_STATE: RecorderState = {
   phase: 'idle',
   port: null,
   addressFilter: null,
-  heardAddresses: [],
+  receivedAddresses: [],
   pointCount: 0,
   durationMs: 0,
   isFull: false,
@@ -65,12 +65,12 @@ function readState(recording: Recording): RecorderState {
     droppedPacketCount,
   } = recording;
   const summary = buffer.getSummary(addressFilter);
-  const heardAddresses = [...lastMessageByAddress.values()].map(
+  const receivedAddresses = [...lastMessageByAddress.values()].map(
     ({address, args}) => ({
       address,
       lastValues: args
         .flatMap(argument => readNumericValue(argument) ?? [])
-        .slice(0, MAX_HEARD_VALUE_COUNT),
+        .slice(0, MAX_LISTED_VALUE_COUNT),
     }),
   );
   const phase = summary.pointCount > 0 ? 'recording' : 'armed';
@@ -79,7 +79,7 @@ function readState(recording: Recording): RecorderState {
     phase,
     port,
     addressFilter,
-    heardAddresses,
+    receivedAddresses,
     droppedPacketCount,
   };
 }
@@ -96,7 +96,7 @@ function recordPacket(
   }
   for (const message of messages) {
     if (
-      lastMessageByAddress.size < MAX_HEARD_ADDRESS_COUNT ||
+      lastMessageByAddress.size < MAX_LISTED_ADDRESS_COUNT ||
       lastMessageByAddress.has(message.address)
     ) {
       lastMessageByAddress.set(message.address, message);

@@ -1,12 +1,10 @@
 import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isTransportActive} from '@/store/playbackStore';
 import {sizes, spacing, transportHeights, type TransportSize} from '@/theme';
 import {useTransport} from './useApp';
+import {useWidthClass} from './useWidthClass';
 
 /** Which bars surround a screen: none, sidebar and transport, or a large transport. */
 export type FrameKind = 'library' | 'editor' | 'live';
@@ -33,13 +31,12 @@ function useKeyboardOverlap(bottomInset: number): number {
  */
 export function useFrameLayout(kind: FrameKind) {
   const insets = useSafeAreaInsets();
-  const {width} = useSafeAreaFrame();
   const keyboardOverlap = useKeyboardOverlap(insets.bottom);
   const isAboveKeyboard = useTransport(
     transport => keyboardOverlap > 0 && isTransportActive(transport),
   );
 
-  const isRail = width < sizes.sidebarBreakpoint;
+  const isRail = useWidthClass() !== 'wide';
   const sidebarWidth = isRail ? sizes.rail : sizes.sidebar;
   const gutter = kind === 'editor' ? spacing.md : spacing.xl;
   const restingSize = kind === 'live' ? 'large' : 'regular';

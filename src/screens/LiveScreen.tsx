@@ -13,6 +13,7 @@ import {usePreferencesStore, useTransport} from '@/hooks/useApp';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {useSequence} from '@/hooks/useOpenShow';
+import {useWidthClass} from '@/hooks/useWidthClass';
 import {layoutStyles} from '@/theme';
 import type {ShowDocument, ShowPosition} from '@/types';
 
@@ -41,6 +42,7 @@ export function LiveScreen() {
   const nameScale = usePreferencesStore(state => state.nameScale);
   const timerScale = usePreferencesStore(state => state.timerScale);
   const [sheet, setSheet] = useState<'size' | 'setlist' | 'cues' | null>(null);
+  const isNarrow = useWidthClass() === 'narrow';
   const closeSheet = () => setSheet(null);
   const {size, onLayout} = useMeasuredSize();
   const fontSizes = size && getLiveFontSizes({...size, nameScale, timerScale});
@@ -63,10 +65,16 @@ export function LiveScreen() {
           />
         }>
         <FailureIndicator />
-        <AppButton label="Size" icon="type" onPress={() => setSheet('size')} />
+        <AppButton
+          label="Size"
+          icon="type"
+          isIconOnly={isNarrow}
+          onPress={() => setSheet('size')}
+        />
         <AppButton
           label="Setlist"
           icon="list"
+          isIconOnly={isNarrow}
           onPress={() => setSheet('setlist')}
         />
         <AppButton label="Cues" icon="menu" onPress={() => setSheet('cues')} />

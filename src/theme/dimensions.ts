@@ -14,8 +14,6 @@ export const sizes = {
   sidebarButton: 56,
   sidebar: 216,
   rail: 84,
-  /** Below this app width the sidebar is a rail. */
-  sidebarBreakpoint: 1280,
   header: 76,
   row: 56,
   /** A row and the gap below it. */

@@ -79,7 +79,7 @@ export interface Engine {
   dispatch(command: EngineCommand): void;
 }
 
-export interface HeardAddress {
+export interface ReceivedAddress {
   address: string;
   /** The numeric arguments of the newest message. */
   lastValues: number[];
@@ -92,7 +92,7 @@ export interface RecorderState {
   /** Null records every address. */
   addressFilter: string | null;
   /** In order of first arrival, whether or not they pass `addressFilter`. */
-  heardAddresses: readonly HeardAddress[];
+  receivedAddresses: readonly ReceivedAddress[];
   pointCount: number;
   durationMs: number;
   /** The take has reached a limit and no longer grows. */

@@ -70,7 +70,7 @@ test('a called act: a looping bed, two effects and a fade', async ({
   await pressGo();
   await expect(app.getRow(3)).toHaveAccessibleName('Cue 3, done');
   await page.waitForTimeout(1000);
-  await expect(app.getCell(1, 'Duration')).toHaveText('Loop');
+  await expect(app.getRow(1).getByText('Loop', {exact: true})).toBeVisible();
   expect(await readAudioPeak(page)).toBeGreaterThan(0.5);
 
   await pressGo();

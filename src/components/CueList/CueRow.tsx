@@ -19,7 +19,7 @@ import {
   formatCell,
   type ColumnStyles,
 } from './columns';
-import {NameCell, TimeCell, type CueCaption} from './RowCells';
+import {CountdownCell, NameCell, TimeCell, type CueCaption} from './RowCells';
 
 interface CueRowProps extends CueCaption {
   cue: Cue;
@@ -30,6 +30,7 @@ interface CueRowProps extends CueCaption {
 }
 
 const TIME_COLUMNS = ['start', 'preWait', 'duration'] as const;
+const COUNTDOWN_COLUMNS = {waiting: 'preWait', running: 'duration', done: null};
 
 export const CueRow = memo(function CueRowView(props: CueRowProps) {
   const {
@@ -127,15 +128,19 @@ export const CueRow = memo(function CueRowView(props: CueRowProps) {
               />,
             )}
             {TIME_COLUMNS.map(column =>
-              renderCell(
-                column,
-                `${COLUMN_LABELS[column]} ${formatCell(cue, column)}`,
-                <TimeCell
-                  cue={cue}
-                  column={column}
-                  runState={runState}
-                  isDimmed={isDimmed}
-                />,
+              runState && column === COUNTDOWN_COLUMNS[runState.phase] ? (
+                <View key={column} style={columns[column]}>
+                  <CountdownCell
+                    durationMs={cue.durationMs}
+                    runState={runState}
+                  />
+                </View>
+              ) : (
+                renderCell(
+                  column,
+                  `${COLUMN_LABELS[column]} ${formatCell(cue, column)}`,
+                  <TimeCell cue={cue} column={column} isDimmed={isDimmed} />,
+                )
               ),
             )}
             {renderCell(

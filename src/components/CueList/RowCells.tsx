@@ -27,7 +27,6 @@ interface NameCellProps extends CueCaption {
 interface TimeCellProps {
   cue: Cue;
   column: TimeColumn;
-  runState: CueRunState | undefined;
   isDimmed: boolean;
 }
 
@@ -87,8 +86,14 @@ function TimeLeft({
   );
 }
 
-export function TimeCell({cue, column, runState, isDimmed}: TimeCellProps) {
-  if (column === 'preWait' && runState?.phase === 'waiting') {
+export function CountdownCell({
+  durationMs,
+  runState,
+}: {
+  durationMs: number;
+  runState: CueRunState;
+}) {
+  if (runState.phase === 'waiting') {
     return (
       <AnchoredTimeText
         label="Pre-wait left"
@@ -98,13 +103,14 @@ export function TimeCell({cue, column, runState, isDimmed}: TimeCellProps) {
       />
     );
   }
-  if (column === 'duration' && runState?.phase === 'running') {
-    return runState.isLooping ? (
-      <AppText style={COUNTDOWN_STYLE}>Loop</AppText>
-    ) : (
-      <TimeLeft elapsed={runState.elapsed} durationMs={cue.durationMs} />
-    );
-  }
+  return runState.phase === 'running' && !runState.isLooping ? (
+    <TimeLeft elapsed={runState.elapsed} durationMs={durationMs} />
+  ) : (
+    <AppText style={COUNTDOWN_STYLE}>Loop</AppText>
+  );
+}
+
+export function TimeCell({cue, column, isDimmed}: TimeCellProps) {
   const isEmpty = column !== 'start' && cue[`${column}Ms`] === 0;
   const text = isEmpty ? '–' : formatCell(cue, column);
   return (

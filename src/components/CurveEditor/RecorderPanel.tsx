@@ -41,18 +41,18 @@ function describeRecorder({
   }
 }
 
-function HeardAddresses() {
-  const {heardAddresses, addressFilter, setAddressFilter} = useRecorderStore(
+function ReceivedAddresses() {
+  const {receivedAddresses, addressFilter, setAddressFilter} = useRecorderStore(
     state => state,
   );
   return (
     <View>
       <AppText tone="muted">
-        {heardAddresses.length === 0
+        {receivedAddresses.length === 0
           ? 'Nothing heard yet.'
           : 'Each argument gets its own track. Tap an address to keep only that one.'}
       </AppText>
-      {heardAddresses.map(({address, lastValues}) => (
+      {receivedAddresses.map(({address, lastValues}) => (
         <OptionRow
           key={address}
           label={address}
@@ -136,7 +136,7 @@ export function RecorderPanel() {
             stores.preferences.getState().setPreference('recorderPort', value)
           }
         />
-        <HeardAddresses />
+        <ReceivedAddresses />
       </FormScrollView>
     </>
   );

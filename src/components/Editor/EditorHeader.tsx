@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppButton} from '@/components/AppButton';
 import {ChoiceGroup} from '@/components/ChoiceGroup';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {useApp, useDocumentStore, usePreferencesStore} from '@/hooks/useApp';
 import {useSequence} from '@/hooks/useOpenShow';
+import {useWidthClass} from '@/hooks/useWidthClass';
 import {formatQuantity} from '@/utils/quantityText';
 import {formatElapsed} from '@/utils/timeText';
 import {SequenceMenuButton} from './SequenceMenuButton';
@@ -13,7 +13,6 @@ interface EditorHeaderProps {
   onOpenStandbyPicker(): void;
 }
 
-const MIN_LABELLED_APP_WIDTH = 1000;
 const VIEW_CHOICES = [
   {value: 'timeline', label: 'Timeline', icon: 'align-left'},
   {value: 'cue-list', label: 'Cue List', icon: 'list'},
@@ -26,7 +25,7 @@ const HeaderControls = memo(function HeaderControlsView({
   const {stores} = useApp();
   const editorView = usePreferencesStore(state => state.editorView);
   const isLocked = useDocumentStore(state => state.isLocked);
-  const {width} = useSafeAreaFrame();
+  const widthClass = useWidthClass();
   return (
     <>
       <SequenceMenuButton />
@@ -35,7 +34,7 @@ const HeaderControls = memo(function HeaderControlsView({
         isInline
         choices={VIEW_CHOICES}
         value={editorView}
-        isIconOnly={width < MIN_LABELLED_APP_WIDTH}
+        isIconOnly={widthClass === 'narrow'}
         onChange={view =>
           stores.preferences.getState().setPreference('editorView', view)
         }

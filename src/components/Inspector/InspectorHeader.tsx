@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppButton} from '@/components/AppButton';
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
@@ -13,6 +12,7 @@ import {useDialogs} from '@/hooks/useDialogs';
 import {useEditorReader} from '@/hooks/useEditorReader';
 import {useEdits} from '@/hooks/useEdits';
 import {useSequenceId} from '@/hooks/useOpenShow';
+import {useWidthClass} from '@/hooks/useWidthClass';
 import {cueKindIcons, layoutStyles} from '@/theme';
 import type {Cue} from '@/types';
 
@@ -23,8 +23,6 @@ export interface InspectorHeaderProps {
   problem: string | null;
   onClose(): void;
 }
-
-const MIN_LABELLED_APP_WIDTH = 1000;
 
 export function InspectorHeader({
   cue,
@@ -38,7 +36,7 @@ export function InspectorHeader({
   const {getSelectedCues} = useEditorReader();
   const {openDialog} = useDialogs();
   const {applyEdit, tryEdit} = useEdits();
-  const isNarrow = useSafeAreaFrame().width < MIN_LABELLED_APP_WIDTH;
+  const isNarrow = useWidthClass() === 'narrow';
   const templateName = useDocumentStore(
     ({workspace}) =>
       cue.templateId && workspace.templates[cue.templateId]?.name,

@@ -1,8 +1,10 @@
 import clamp from 'lodash/clamp';
-import {memo, useDeferredValue} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppSheet} from '@/components/AppSheet';
+import {ChoiceGroup} from '@/components/ChoiceGroup';
 import {FormScrollView} from '@/components/FormScrollView';
+import {CUE_KIND_INFO} from '@/config/cueKinds';
 import {useProblemFinder} from '@/hooks/cue-list/useCueRows';
 import {useApp, useEditorStore} from '@/hooks/useApp';
 import {useCueEdits} from '@/hooks/useCueEdits';
@@ -19,9 +21,13 @@ interface InspectorSheetProps {
   height: number;
 }
 
+type InspectorTab = 'general' | 'payload';
+
 interface CueFormProps extends InspectorHeaderProps {
   curve: Curve | undefined;
-  isTwoColumn: boolean;
+  /** Null shows both tabs side by side. */
+  tab: InspectorTab | null;
+  onChangeTab(tab: InspectorTab): void;
 }
 
 const HEIGHT_RATIO = 0.56;
@@ -48,7 +54,8 @@ function describeTrigger(cue: Cue, previousCue: Cue | undefined): string {
 }
 
 const CueForm = memo(function CueFormView({
-  isTwoColumn,
+  tab,
+  onChangeTab,
   curve,
   ...headerProps
 }: CueFormProps) {
@@ -67,14 +74,29 @@ const CueForm = memo(function CueFormView({
   return (
     <>
       <InspectorHeader {...headerProps} />
+      {tab && (
+        <ChoiceGroup
+          label="Fields"
+          choices={[
+            {value: 'general', label: 'Name and timing'},
+            {
+              value: 'payload',
+              label: `${CUE_KIND_INFO[cue.kind].label} settings`,
+            },
+          ]}
+          value={tab}
+          onChange={onChangeTab}
+        />
+      )}
       <View style={styles.columns}>
-        <FormScrollView
-          style={isTwoColumn ? styles.generalColumn : layoutStyles.fill}
-          contentStyle={styles.fields}>
-          <GeneralFields cue={cue} />
-          {!isTwoColumn && payloadFields}
-        </FormScrollView>
-        {isTwoColumn && (
+        {tab !== 'payload' && (
+          <FormScrollView
+            style={tab ? layoutStyles.fill : styles.generalColumn}
+            contentStyle={styles.fields}>
+            <GeneralFields cue={cue} />
+          </FormScrollView>
+        )}
+        {tab !== 'general' && (
           <FormScrollView
             style={layoutStyles.fill}
             contentStyle={styles.fields}>
@@ -97,6 +119,7 @@ function SelectedCueForm({
   const [cueId] = useDeferredValue(
     useEditorStore(state => state.selectedCueIds),
   );
+  const [tab, setTab] = useState<InspectorTab>('payload');
   const findProblem = useProblemFinder();
   const cue = findShowCue(show, sequence.id, cueId);
   return (
@@ -108,7 +131,8 @@ function SelectedCueForm({
         curve={show.curvesByTrackId[cue.trackId]}
         triggerText={describeTrigger(cue, cues[cues.indexOf(cue) - 1])}
         problem={findProblem(cue)}
-        isTwoColumn={isTwoColumn}
+        tab={isTwoColumn ? null : tab}
+        onChangeTab={setTab}
         onClose={onClose}
       />
     )

@@ -11,7 +11,7 @@ export function StandbyCard({fontSizes}: {fontSizes: LiveFontSizes}) {
   const isAtEnd = useTransport(transport => transport.isAtEnd);
   const emptyText = isAtEnd ? 'No more cues' : 'No cue';
   const name = cue ? cue.name : emptyText;
-  const nameWidth = fontSizes.width * (cue?.notes ? 0.6 : 1);
+  const nameWidth = (fontSizes.width - 2 * spacing.xl) * (cue?.notes ? 0.6 : 1);
   return (
     <View
       testID="standby"

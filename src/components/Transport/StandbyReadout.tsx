@@ -8,7 +8,7 @@ import {
   useTransport,
 } from '@/hooks/useApp';
 import {useTransportCue} from '@/hooks/useTransportCue';
-import {layoutStyles, spacing} from '@/theme';
+import {layoutStyles, spacing, type TextVariant} from '@/theme';
 
 export function BackToTopButton() {
   const dispatch = useDispatch();
@@ -21,7 +21,7 @@ export function BackToTopButton() {
   );
 }
 
-export function StandbyReadout({isCompact}: {isCompact: boolean}) {
+export function StandbyReadout({nameVariant}: {nameVariant: TextVariant}) {
   const cue = useTransportCue('standbyCueId');
   const isAtEnd = useTransport(transport => transport.isAtEnd);
   const sequenceId = useTransport(transport => transport.sequenceId);
@@ -46,14 +46,14 @@ export function StandbyReadout({isCompact}: {isCompact: boolean}) {
         Standby{!isOnScreen && sequenceName && ` in ${sequenceName}`}
       </AppText>
       <AppText
-        variant={isCompact ? 'row' : 'title'}
+        variant={nameVariant}
         tone={cue ? 'default' : 'muted'}
         numberOfLines={1}>
         {cue ? `${cue.number} · ${cue.name}` : 'No cue'}
       </AppText>
       {cue?.notes ? (
         <AppText
-          variant={isCompact ? 'detail' : 'body'}
+          variant={nameVariant === 'row' ? 'detail' : 'body'}
           tone="muted"
           numberOfLines={1}>
           {cue.notes}

@@ -5,15 +5,20 @@ import {useTransport} from '@/hooks/useApp';
 import {textStyles, toneStyles} from '@/theme';
 import {formatCountdown, formatElapsed} from '@/utils/timeText';
 
+interface TimeReadoutsProps {
+  fontSize: number;
+  isStacked?: boolean;
+}
+
 /** Widths of "0:00:00" and "−0:00:00" in font sizes. */
 const ELAPSED_WIDTH_EM = 4.1;
 const COUNTDOWN_WIDTH_EM = 4.6;
 
-export function TimeReadouts({fontSize}: {fontSize: number}) {
+export function TimeReadouts({fontSize, isStacked}: TimeReadoutsProps) {
   const elapsed = useTransport(transport => transport.elapsed);
   const musicRemaining = useTransport(transport => transport.musicRemaining);
   return (
-    <View style={styles.readouts}>
+    <View style={!isStacked && styles.readouts}>
       <View style={[styles.readout, {width: fontSize * ELAPSED_WIDTH_EM}]}>
         <AppText variant="section" tone="muted" numberOfLines={1}>
           Elapsed

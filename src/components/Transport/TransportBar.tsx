@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
 import {useApp, useDispatch, useTransport} from '@/hooks/useApp';
 import {useFrameLayout} from '@/hooks/useFrameLayout';
+import {useWidthClass} from '@/hooks/useWidthClass';
 import {
   colors,
   layoutStyles,
@@ -26,9 +26,13 @@ interface TransportButtonProps {
   isNarrow: boolean;
 }
 
-const NARROW_APP_WIDTH = 1000;
 const NARROW_SCALE = 0.8;
 const BUTTON_WIDTHS = {compact: 76, regular: 76, large: 132};
+const EDITOR_LAYOUTS = {
+  narrow: {timerFontSize: 19, nameVariant: 'row', goWidth: 160},
+  medium: {timerFontSize: 22, nameVariant: 'heading', goWidth: 204},
+  wide: {timerFontSize: 28, nameVariant: 'title', goWidth: 220},
+} as const;
 const BUTTON_FACES: Record<ButtonCommand, {label: string; icon: GlyphName}> = {
   panic: {label: 'Panic', icon: 'alert-octagon'},
   stop: {label: 'Stop', icon: 'square'},
@@ -76,10 +80,13 @@ export const TransportBar = memo(function TransportBarView({
   frameKind: 'editor' | 'live';
 }) {
   const frame = useFrameLayout(frameKind);
-  const isNarrow = useSafeAreaFrame().width < NARROW_APP_WIDTH;
+  const widthClass = useWidthClass();
+  const isNarrow = widthClass === 'narrow';
   const isRunning = useTransport(transport => transport.state === 'running');
   const size = frame.transportSize;
-  const isCompact = isNarrow || size === 'compact';
+  const isCompact = size === 'compact';
+  const {timerFontSize, nameVariant, goWidth} =
+    EDITOR_LAYOUTS[isCompact ? 'narrow' : widthClass];
   const bounds = {
     left: frame.contentBounds.left,
     right: frame.contentBounds.right,
@@ -87,7 +94,6 @@ export const TransportBar = memo(function TransportBarView({
     paddingHorizontal: frame.gutter,
     paddingBottom: frame.gutter,
   };
-  const editorGoStyle = isNarrow ? styles.narrowGo : styles.go;
 
   return (
     <View role="toolbar" aria-label="Transport" style={[styles.bar, bounds]}>
@@ -100,8 +106,11 @@ export const TransportBar = memo(function TransportBarView({
       />
       {frameKind === 'editor' && (
         <View style={[layoutStyles.fill, layoutStyles.row, styles.readouts]}>
-          <TimeReadouts fontSize={isCompact ? 19 : 28} />
-          <StandbyReadout isCompact={isCompact} />
+          <TimeReadouts
+            fontSize={timerFontSize}
+            isStacked={isNarrow && !isCompact}
+          />
+          <StandbyReadout nameVariant={nameVariant} />
         </View>
       )}
       <GoButton
@@ -109,7 +118,7 @@ export const TransportBar = memo(function TransportBarView({
         style={[
           styles.button,
           {height: transportHeights[size]},
-          frameKind === 'live' ? styles.liveGo : editorGoStyle,
+          frameKind === 'live' ? styles.liveGo : {width: goWidth},
         ]}
       />
     </View>
@@ -141,7 +150,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.failedFill,
   },
   readouts: {paddingLeft: spacing.sm},
-  go: {width: 220},
-  narrowGo: {width: 172},
   liveGo: {flex: 1, marginLeft: spacing.xl},
 });

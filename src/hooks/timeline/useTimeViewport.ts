@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {clamp, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 import {useStableCallback} from '@/hooks/useStableCallback';
@@ -139,6 +139,18 @@ export function useTimeViewport(options: TimeViewportOptions) {
   useEffect(() => {
     scrollY.set(y => Math.min(y, maxScrollY));
   }, [maxScrollY, scrollY]);
+
+  // A rotation or a divider drag keeps the same span of time in view.
+  const previousWidthRef = useRef(width);
+  useEffect(() => {
+    if (viewport.width !== previousWidthRef.current) {
+      viewport.zoomBy(
+        START_MARGIN_PX,
+        viewport.width / previousWidthRef.current,
+      );
+      previousWidthRef.current = viewport.width;
+    }
+  }, [viewport]);
 
   return viewport;
 }

@@ -126,7 +126,7 @@ test('an address outside the filter is heard and not recorded', async () => {
   recorder.receiveAt(0, '/battery', 80);
   expect(recorder.readNextState()).toMatchObject({
     phase: 'armed',
-    heardAddresses: [{address: '/battery', lastValues: [80]}],
+    receivedAddresses: [{address: '/battery', lastValues: [80]}],
   });
 });
 
@@ -147,7 +147,7 @@ test('heard addresses and curves are bounded', async () => {
   for (let index = 0; index < 500; index++) {
     recorder.receiveAt(index, `/sensor/${index}`, 1);
   }
-  expect(recorder.readNextState().heardAddresses).toHaveLength(64);
+  expect(recorder.readNextState().receivedAddresses).toHaveLength(64);
   expect(recorder.finish()).toHaveLength(64);
 });
 
