@@ -132,3 +132,19 @@ export function findCueProblem(
       .find(Boolean) ?? null
   );
 }
+
+/** `findCueProblem` with a cache, so that an edit rechecks only the cues that it changed. */
+export function createProblemFinder(environment: Omit<CueEnvironment, 'show'>) {
+  const problemByPayload = new WeakMap<Cue['payload'], string | null>();
+  return (cue: Cue, show: ShowDocument): string | null => {
+    let problem = problemByPayload.get(cue.payload);
+    if (problem === undefined) {
+      problem = findCueProblem(cue, {...environment, show});
+      // A fade's target and a curve's points are outside the payload.
+      if (cue.kind !== 'audio' && cue.kind !== 'curve') {
+        problemByPayload.set(cue.payload, problem);
+      }
+    }
+    return problem;
+  };
+}

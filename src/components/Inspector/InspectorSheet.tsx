@@ -5,7 +5,7 @@ import {AppSheet} from '@/components/AppSheet';
 import {ChoiceGroup} from '@/components/ChoiceGroup';
 import {FormScrollView} from '@/components/FormScrollView';
 import {CUE_KIND_INFO} from '@/config/cueKinds';
-import {useProblemFinder} from '@/hooks/cue-list/useCueRows';
+import {useProblemFinder} from '@/hooks/useProblemFinder';
 import {useApp, useEditorStore} from '@/hooks/useApp';
 import {useCueEdits} from '@/hooks/useCueEdits';
 import {findShowCue, useSequence} from '@/hooks/useOpenShow';

@@ -1,35 +1,10 @@
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {getChainIndex} from '@/document/chains';
-import {findCueProblem} from '@/document/cueProblems';
 import {searchCues} from '@/document/cueSearch';
-import {
-  useConnectionStore,
-  useDocumentStore,
-  useEditorStore,
-  useSoundStore,
-} from '@/hooks/useApp';
-import {useOpenShow, useSequence} from '@/hooks/useOpenShow';
+import {useEditorStore} from '@/hooks/useApp';
+import {useSequence} from '@/hooks/useOpenShow';
+import {useProblemFinder} from '@/hooks/useProblemFinder';
 import type {Cue, Id} from '@/types';
-
-/** Returns a function that says why a cue cannot fire, or null if it can. */
-export function useProblemFinder(): (cue: Cue) => string | null {
-  const show = useOpenShow();
-  const devices = useDocumentStore(state => state.workspace.devices);
-  const soundsByUri = useSoundStore(state => state.soundsByUri);
-  const healthByDeviceId = useDeferredValue(
-    useConnectionStore(state => state.healthByDeviceId),
-  );
-  const context = useMemo(
-    () => ({
-      show,
-      devices,
-      healthByDeviceId,
-      hasSound: (fileUri: string) => Object.hasOwn(soundsByUri, fileUri),
-    }),
-    [show, devices, healthByDeviceId, soundsByUri],
-  );
-  return useCallback(cue => findCueProblem(cue, context), [context]);
-}
 
 function hideFoldedRows(cues: readonly Cue[], foldedHeadIds: ReadonlySet<Id>) {
   const {chainByRowIndex} = getChainIndex(cues);
