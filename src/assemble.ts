@@ -14,6 +14,7 @@ import {createLogStore} from '@/store/logStore';
 import {createPlaybackStore, isTransportActive} from '@/store/playbackStore';
 import {createPreferencesStore} from '@/store/preferencesStore';
 import {createRecorderStore} from '@/store/recorderStore';
+import {createRenderCheckpoint} from '@/store/renderCheckpoint';
 import {createSoundStore} from '@/store/soundStore';
 import type {ConnectionState, Engine, EngineCommand, Rig} from '@/types';
 import {createScheduler} from '@/utils/scheduler';
@@ -24,6 +25,7 @@ export type AssembledApp = ReturnType<typeof assembleApp>;
 export function assembleApp(rig: Rig) {
   const {clock} = rig;
   const scheduler = createScheduler(clock, rig.alarm);
+  const {fireDueCues, deferDuringRender} = createRenderCheckpoint(scheduler);
   const createId = () => createUuid();
   const dispatch = (command: EngineCommand) => engine.dispatch(command);
   const preferenceStorage = createPreferenceStorage(
@@ -63,7 +65,9 @@ export function assembleApp(rig: Rig) {
     rig,
     scheduler,
     onLogEvent: stores.log.getState().appendEvent,
-    onConnectionChange: state => stores.connection.setState(state),
+    onConnectionChange: deferDuringRender(state =>
+      stores.connection.setState(state),
+    ),
     onRemoteAction: type => dispatch({type}),
     onArtnetTest: () => dispatch({type: 'start-dmx-output'}),
   });
@@ -72,7 +76,7 @@ export function assembleApp(rig: Rig) {
     scheduler,
     outputs: services.outputs,
     audio: rig.audio,
-    onUpdate: playback.getState().applyUpdate,
+    onUpdate: deferDuringRender(playback.getState().applyUpdate),
   });
 
   function applyGoDebounce(): void {
@@ -92,6 +96,7 @@ export function assembleApp(rig: Rig) {
   return {
     clock,
     scheduler,
+    fireDueCues,
     link: rig.link,
     stores,
     preferenceStorage,

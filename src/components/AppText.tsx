@@ -1,4 +1,5 @@
 import {Text, type TextProps} from 'react-native';
+import {useCueCheckpoint} from '@/hooks/useCueCheckpoint';
 import {
   MAX_FONT_SCALE,
   textStyles,
@@ -18,6 +19,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  // Every screen is mostly text, so no render runs for long without passing here.
+  useCueCheckpoint();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

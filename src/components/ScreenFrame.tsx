@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useDeferredValue, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFrameLayout, type FrameKind} from '@/hooks/useFrameLayout';
 import {layoutStyles} from '@/theme';
@@ -16,10 +16,7 @@ interface ScreenFrameProps {
 export function ScreenFrame({kind, children}: ScreenFrameProps) {
   const {contentBounds, gutter} = useFrameLayout(kind);
   // A covered screen is unmounted, so that playback does not re-render it.
-  const isFocused = useIsFocused();
-  // Deferred, so that mounting a screen yields to cue timers.
-  const isReadyToMount = useDeferredValue(isFocused, false);
-  if (!isFocused || !isReadyToMount) {
+  if (!useIsFocused()) {
     return null;
   }
   return (

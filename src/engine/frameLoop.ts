@@ -10,7 +10,7 @@ interface FrameLoopOptions {
 /** Calls `onFrame` on a fixed grid of deadlines, and skips those missed in a stall. */
 export function createFrameLoop({clock, scheduler, onFrame}: FrameLoopOptions) {
   const timer = createDeadlineTimer({
-    schedule: scheduler.scheduleAt,
+    schedule: scheduler.scheduleFrameAt,
     onDeadline: runFrame,
   });
   let periodMs = Infinity;

@@ -1,4 +1,4 @@
-import {startTransition, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
 export interface Size {
@@ -15,13 +15,10 @@ export function useMeasuredSize() {
     if (width === 0 || height === 0) {
       return;
     }
-    // A new size mounts or re-renders a whole pane, which must not delay a cue.
-    startTransition(() =>
-      setSize(current =>
-        current?.width === width && current.height === height
-          ? current
-          : {width, height},
-      ),
+    setSize(current =>
+      current?.width === width && current.height === height
+        ? current
+        : {width, height},
     );
   }, []);
   return {size, onLayout};

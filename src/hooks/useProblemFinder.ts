@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {createProblemFinder} from '@/document/cueProblems';
 import type {Cue} from '@/types';
 import {useConnectionStore, useDocumentStore, useSoundStore} from './useApp';
@@ -9,9 +9,7 @@ export function useProblemFinder(): (cue: Cue) => string | null {
   const show = useOpenShow();
   const devices = useDocumentStore(state => state.workspace.devices);
   const soundsByUri = useSoundStore(state => state.soundsByUri);
-  const healthByDeviceId = useDeferredValue(
-    useConnectionStore(state => state.healthByDeviceId),
-  );
+  const healthByDeviceId = useConnectionStore(state => state.healthByDeviceId);
   const findProblem = useMemo(
     () =>
       createProblemFinder({

@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {startTransition, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {SystemBars} from 'react-native-edge-to-edge';
 import {DialogProvider} from '@/components/Dialogs/DialogProvider';
 import {NoticeOutlet} from '@/components/NoticeOutlet';
@@ -40,11 +40,10 @@ export function AppFrame() {
 
   /** Keeps the stack at most one screen above the editor. */
   const openRoute = useCallback(
-    (name: SidebarRouteName) =>
-      startTransition(() => {
-        navigationRef.dispatch(StackActions.popTo('ShowEditor'));
-        navigationRef.navigate(name);
-      }),
+    (name: SidebarRouteName) => {
+      navigationRef.dispatch(StackActions.popTo('ShowEditor'));
+      navigationRef.navigate(name);
+    },
     [navigationRef],
   );
 

@@ -1,4 +1,4 @@
-import {Fragment, useCallback, useDeferredValue, useState} from 'react';
+import {Fragment, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CueListPanel} from '@/components/CueList/CueListPanel';
 import {EditorHeader} from '@/components/Editor/EditorHeader';
@@ -30,8 +30,8 @@ function getBottomOverlay(state: EditorState) {
 
 export function ShowEditorScreen() {
   const sequenceId = useSequenceId();
-  const view = useDeferredValue(usePreferencesStore(state => state.editorView));
-  const overlay = useDeferredValue(useEditorStore(getBottomOverlay));
+  const view = usePreferencesStore(state => state.editorView);
+  const overlay = useEditorStore(getBottomOverlay);
   const [isPickerOpen, setPickerOpen] = useState(false);
   const openPicker = useCallback(() => setPickerOpen(true), []);
   const {size, onLayout} = useMeasuredSize();

@@ -22,10 +22,14 @@ export type CancelTimer = () => void;
 export interface Scheduler {
   scheduleAt(deadlineMs: number, callback: () => void): CancelTimer;
   scheduleAfter(delayMs: number, callback: () => void): CancelTimer;
+  /** Like `scheduleAt`, for an output frame, which `runOutputTimers` also runs. */
+  scheduleFrameAt(deadlineMs: number, callback: () => void): CancelTimer;
   /** Wakes early and spins to `deadlineMs`. It costs processor time: use it for cues only. */
   schedulePreciseAt(deadlineMs: number, callback: () => void): CancelTimer;
   /** Makes precise timers wake earlier for the next few seconds. */
   expectBusyThread(): void;
+  /** Runs the precise and frame timers that the alarm would run if it could interrupt the caller. */
+  runOutputTimers(): void;
 }
 
 /** A time that changes linearly: `valueMs + rate * (clock.now() - atMs)`. */

@@ -7,26 +7,36 @@ interface Timer {
   callback: () => void;
 }
 
-/** An ordinary timer does not start this close to a precise deadline. */
-const PRECISE_CLEARANCE_MS = 5;
+/** Sorted by `deadlineMs`, then by insertion order. */
+type TimerQueue = Timer[];
+
+/** No other timer starts this close to a precise deadline. */
+const PRECISE_CLEARANCE_MS = 3;
 /** After this long the thread is yielded to input, even if more timers are due. */
 const MAX_RUN_MS = 100;
 
+function getNextDeadlineMs(queue: TimerQueue): number {
+  return queue[0]?.deadlineMs ?? Infinity;
+}
+
 export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
-  // Both queues are sorted by deadlineMs, then by insertion order.
-  const preciseTimers: Timer[] = [];
-  const ordinaryTimers: Timer[] = [];
+  const preciseTimers: TimerQueue = [];
+  const frameTimers: TimerQueue = [];
+  const ordinaryTimers: TimerQueue = [];
   const spinBudget = createSpinBudget(alarm.jitterMs);
   let alarmAtMs = Infinity;
+  let lastRunAtMs = -Infinity;
   let isRunningTimers = false;
-
-  function getNextDeadlineMs(queue: Timer[]): number {
-    return queue[0]?.deadlineMs ?? Infinity;
-  }
 
   function getPreciseWakeMs(): number {
     const deadlineMs = getNextDeadlineMs(preciseTimers);
     return deadlineMs - spinBudget.getLeadMs(deadlineMs);
+  }
+
+  function getEarlierQueue(): TimerQueue {
+    return getNextDeadlineMs(frameTimers) < getNextDeadlineMs(ordinaryTimers)
+      ? frameTimers
+      : ordinaryTimers;
   }
 
   function updateAlarm(): void {
@@ -36,49 +46,46 @@ export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
     const nowMs = clock.now();
     const wakeAtMs = Math.max(
       nowMs,
-      Math.min(getPreciseWakeMs(), getNextDeadlineMs(ordinaryTimers)),
+      Math.min(getPreciseWakeMs(), getNextDeadlineMs(getEarlierQueue())),
     );
     // An alarm that is already set earlier is kept: it re-arms when it fires.
     if (wakeAtMs < alarmAtMs) {
       alarmAtMs = wakeAtMs;
-      alarm.set(wakeAtMs - nowMs, runDueTimers);
+      alarm.set(wakeAtMs - nowMs, handleAlarm);
     } else if (wakeAtMs === Infinity) {
       alarmAtMs = Infinity;
       alarm.clear();
     }
   }
 
-  /** Ordinary timers still run during a spin, but never so late as to delay a cue. */
-  function takeNextTimer(): Timer | undefined {
+  /** Timers of `otherQueue` still run during a spin, but never so late as to delay a cue. */
+  function takeNextTimer(otherQueue: TimerQueue): Timer | undefined {
     const nowMs = clock.now();
-    const ordinaryAtMs = Math.max(nowMs, getNextDeadlineMs(ordinaryTimers));
+    const otherAtMs = Math.max(nowMs, getNextDeadlineMs(otherQueue));
     if (getPreciseWakeMs() > nowMs) {
-      return ordinaryAtMs === nowMs ? ordinaryTimers.shift() : undefined;
+      return otherAtMs === nowMs ? otherQueue.shift() : undefined;
     }
-    const clearanceMs = getNextDeadlineMs(preciseTimers) - ordinaryAtMs;
+    const clearanceMs = getNextDeadlineMs(preciseTimers) - otherAtMs;
     return clearanceMs > PRECISE_CLEARANCE_MS
-      ? ordinaryTimers.shift()
+      ? otherQueue.shift()
       : preciseTimers.shift();
   }
 
-  function runTimer({deadlineMs, callback}: Timer): void {
-    const startMs = clock.now();
-    clock.spinUntil(deadlineMs);
-    callback();
-    spinBudget.recordThreadUse(startMs, clock.now());
-  }
-
-  function runDueTimers(): void {
-    spinBudget.recordDelay(clock.now() - alarmAtMs, clock.now());
-    const yieldAtMs = clock.now() + MAX_RUN_MS;
-    alarmAtMs = Infinity;
+  function runTimers(getOtherQueue: () => TimerQueue): void {
+    lastRunAtMs = clock.now();
+    const yieldAtMs = lastRunAtMs + MAX_RUN_MS;
     isRunningTimers = true;
     try {
-      for (let timer = takeNextTimer(); timer; timer = takeNextTimer()) {
-        runTimer(timer);
-        if (clock.now() >= yieldAtMs) {
+      while (lastRunAtMs < yieldAtMs) {
+        const timer = takeNextTimer(getOtherQueue());
+        if (!timer) {
           break;
         }
+        clock.spinUntil(timer.deadlineMs);
+        timer.callback();
+        const nowMs = clock.now();
+        spinBudget.recordThreadUse(lastRunAtMs, nowMs);
+        lastRunAtMs = nowMs;
       }
     } finally {
       isRunningTimers = false;
@@ -86,7 +93,19 @@ export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
     }
   }
 
-  function addTimer(queue: Timer[], timer: Timer): CancelTimer {
+  /** Records for how long, since the alarm was due, no timer could run. */
+  function recordDelay(): void {
+    const nowMs = clock.now();
+    spinBudget.recordDelay(nowMs - Math.max(alarmAtMs, lastRunAtMs), nowMs);
+  }
+
+  function handleAlarm(): void {
+    recordDelay();
+    alarmAtMs = Infinity;
+    runTimers(getEarlierQueue);
+  }
+
+  function addTimer(queue: TimerQueue, timer: Timer): CancelTimer {
     const insertIndex = sortedLastIndexBy(queue, timer, t => t.deadlineMs);
     queue.splice(insertIndex, 0, timer);
     updateAlarm();
@@ -104,11 +123,19 @@ export function createScheduler(clock: Clock, alarm: Alarm): Scheduler {
       addTimer(ordinaryTimers, {deadlineMs, callback}),
     scheduleAfter: (delayMs, callback) =>
       addTimer(ordinaryTimers, {deadlineMs: clock.now() + delayMs, callback}),
+    scheduleFrameAt: (deadlineMs, callback) =>
+      addTimer(frameTimers, {deadlineMs, callback}),
     schedulePreciseAt: (deadlineMs, callback) =>
       addTimer(preciseTimers, {deadlineMs, callback}),
     expectBusyThread() {
       spinBudget.recordDelay(Infinity, clock.now());
       updateAlarm();
+    },
+    runOutputTimers() {
+      if (!isRunningTimers && clock.now() >= alarmAtMs) {
+        recordDelay();
+        runTimers(() => frameTimers);
+      }
     },
   };
 }

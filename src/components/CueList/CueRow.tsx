@@ -8,7 +8,7 @@ import {RowGrip} from '@/components/RowList/ReorderStrip';
 import {FOLLOW_INFO} from '@/config/follows';
 import type {RowActions} from '@/hooks/cue-list/useRowActions';
 import {useEditorStore, usePlaybackStore} from '@/hooks/useApp';
-import {getCueStatus} from '@/store/playbackStore';
+import {getCueStatus, type PlaybackState} from '@/store/playbackStore';
 import {colors, followIcons, radii, sizes, spacing} from '@/theme';
 import type {Cue} from '@/types';
 import {CellEditor} from './CellEditor';
@@ -32,6 +32,18 @@ interface CueRowProps extends CueCaption {
 const TIME_COLUMNS = ['start', 'preWait', 'duration'] as const;
 const COUNTDOWN_COLUMNS = {waiting: 'preWait', running: 'duration', done: null};
 
+/** A progress bar or countdown this short would only flicker. */
+const MIN_ANIMATED_MS = 300;
+
+function getShownRunState(state: PlaybackState, cue: Cue) {
+  const runState = state.runStateByCueId.get(cue.id);
+  const isBrief =
+    runState?.phase === 'running' &&
+    !runState.isLooping &&
+    cue.durationMs < MIN_ANIMATED_MS;
+  return isBrief ? undefined : runState;
+}
+
 export const CueRow = memo(function CueRowView(props: CueRowProps) {
   const {
     cue: savedCue,
@@ -45,7 +57,7 @@ export const CueRow = memo(function CueRowView(props: CueRowProps) {
     state => state.previewCuesById?.get(savedCue.id) ?? savedCue,
   );
   const status = usePlaybackStore(state => getCueStatus(state, cue.id));
-  const runState = usePlaybackStore(state => state.runStateByCueId.get(cue.id));
+  const runState = usePlaybackStore(state => getShownRunState(state, cue));
   const isSelected = useEditorStore(state => state.selectedCueIds.has(cue.id));
   const editedColumn = useEditorStore(({editedCell}) =>
     editedCell?.cueId === cue.id ? editedCell.column : null,

@@ -1,11 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import {
-  startTransition,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {
@@ -63,8 +57,7 @@ export function DialogProvider({frameKind, children}: DialogProviderProps) {
 
   const dialogs = useMemo<Dialogs>(
     () => ({
-      openDialog: request =>
-        startTransition(() => setDialog({key: uniqueId(), request})),
+      openDialog: request => setDialog({key: uniqueId(), request}),
       closeDialog: () => setDialog(null),
     }),
     [],

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppSheet} from '@/components/AppSheet';
 import {ChoiceGroup} from '@/components/ChoiceGroup';
@@ -116,9 +116,7 @@ function SelectedCueForm({
   onClose(): void;
 }) {
   const {show, sequence, cues} = useSequence();
-  const [cueId] = useDeferredValue(
-    useEditorStore(state => state.selectedCueIds),
-  );
+  const [cueId] = useEditorStore(state => state.selectedCueIds);
   const [tab, setTab] = useState<InspectorTab>('payload');
   const findProblem = useProblemFinder();
   const cue = findShowCue(show, sequence.id, cueId);

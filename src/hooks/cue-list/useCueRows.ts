@@ -21,12 +21,8 @@ export function useCueRows() {
   const query = useDeferredValue(
     useEditorStore(state => state.searchQuery.trim()),
   );
-  const isProblemFilterOn = useDeferredValue(
-    useEditorStore(state => state.isProblemFilterOn),
-  );
-  const foldedHeadIds = useDeferredValue(
-    useEditorStore(state => state.foldedHeadIds),
-  );
+  const isProblemFilterOn = useEditorStore(state => state.isProblemFilterOn);
+  const foldedHeadIds = useEditorStore(state => state.foldedHeadIds);
   const isFiltered = query !== '' || isProblemFilterOn;
 
   const problemCues = useMemo(
