@@ -35,7 +35,7 @@ export function assembleApp(rig: Rig) {
   const playback = createPlaybackStore(dispatch);
   const stores = {
     playback,
-    playbackView: createDelayedStoreView(playback, scheduler),
+    playbackView: createDelayedStoreView(playback, {clock, scheduler}),
     document: createDocumentStore({
       rig,
       scheduler,

@@ -27,6 +27,8 @@ async function main(): Promise<void> {
   const peripherals = createPeripheralStore();
   const bluetooth = createVirtualBluetooth(peripherals);
   const rig = await createBrowserRig({relay, peripherals, bluetooth});
+  // The launch benchmark separates the app's time from loading browser storage.
+  performance.mark('rig-ready');
   const app = assembleApp(rig);
   appRoot.render(<App app={app} />);
 
