@@ -25,6 +25,8 @@ module.exports = {
       transformIgnorePatterns: [
         '/node_modules/(?!.*(react-native|@react-navigation|@bacons|@gorhom|@shopify|uuid))',
       ],
+      // Metro loads this entry. In the CommonJS one, worklets capture whole modules.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
       clearMocks: true,
     },
     {

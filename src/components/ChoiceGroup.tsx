@@ -4,7 +4,7 @@ import {colors, radii, spacing, type GlyphName} from '@/theme';
 import type {Result} from '@/types';
 import {AppButton} from './AppButton';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   icon?: GlyphName;

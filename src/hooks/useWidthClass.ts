@@ -1,7 +1,7 @@
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 /** `narrow` is a tablet in portrait, and `wide` a large one in landscape. */
-export type WidthClass = 'narrow' | 'medium' | 'wide';
+type WidthClass = 'narrow' | 'medium' | 'wide';
 
 const MIN_MEDIUM_WIDTH = 1000;
 const MIN_WIDE_WIDTH = 1280;

@@ -12,7 +12,7 @@ import {getLastEndMs} from '@/document/showUpdates';
 
 const SHOW_ID = 'show';
 export const SEQUENCE_ID = 'sequence';
-export const TIMESTAMP = '2027-01-07T12:00:00.000Z';
+const TIMESTAMP = '2027-01-07T12:00:00.000Z';
 
 /** Its ids are `${idPrefix}-1`, `${idPrefix}-2` and so on. */
 export function buildContext(idPrefix = 'id') {

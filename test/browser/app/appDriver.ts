@@ -101,8 +101,6 @@ export function createAppDriver(page: Page) {
   };
 }
 
-export type AppDriver = ReturnType<typeof createAppDriver>;
-
 /** Retries, because a zoom replaces a block's element. `waitFor` bounds the wait. */
 export async function getBounds(locator: Locator) {
   let bounds = null;

@@ -3,7 +3,7 @@ import type {CueTiming} from '@/types';
 import type {TimeTile} from '@/types/timeline';
 
 /** The vertical extent of a lane, in the coordinates of the SVG being drawn. */
-export interface LaneBounds {
+interface LaneBounds {
   top: number;
   height: number;
 }

@@ -3,7 +3,7 @@ import type {Tempo} from '@/types';
 import type {TimeTile} from '@/types/timeline';
 import {formatElapsed, formatExactClock} from '@/utils/timeText';
 
-export interface GridTick {
+interface GridTick {
   timeMs: number;
   label: string;
 }
@@ -15,30 +15,29 @@ const CLOCK_STEPS_MS = [1000, 60_000, 3_600_000].flatMap(unitMs =>
 const BAR_COUNTS = range(14).map(exponent => 2 ** exponent);
 const MIN_LABEL_SPACING_PX = 72;
 const MIN_SNAP_SPACING_PX = 5;
-/** Beats are subdivided only when a finger can easily tell the parts apart. */
-const MIN_SUBDIVISION_SPACING_PX = 40;
+/** A second or a beat is subdivided only when a finger can tell the parts apart. */
+const MIN_SUBDIVISION_SPACING_PX = 20;
 
 export function getBeatMs(tempo: Tempo): number {
   return 60_000 / tempo.bpm;
 }
 
-function listBeatSteps(tempo: Tempo, pxPerMs: number): number[] {
+function listBeatSteps(tempo: Tempo): number[] {
   const beatMs = getBeatMs(tempo);
-  const subdivisions = [beatMs / 4, beatMs / 2].filter(
-    stepMs => stepMs * pxPerMs >= MIN_SUBDIVISION_SPACING_PX,
-  );
   const bars = BAR_COUNTS.map(count => count * tempo.beatsPerBar * beatMs);
-  return [...subdivisions, beatMs, ...bars];
+  return [beatMs / 4, beatMs / 2, beatMs, ...bars];
 }
 
 function getStepMs(tempo: Tempo | null, pxPerMs: number, minSpacingPx: number) {
   const steps = tempo
-    ? listBeatSteps(tempo, pxPerMs)
+    ? listBeatSteps(tempo)
     : [...SUBSECOND_STEPS_MS, ...CLOCK_STEPS_MS];
-  return (
-    steps.find(stepMs => stepMs * pxPerMs >= minSpacingPx) ??
-    steps[steps.length - 1]
+  const unitMs = tempo ? getBeatMs(tempo) : 1000;
+  const minStepMs = Math.max(
+    minSpacingPx / pxPerMs,
+    Math.min(unitMs, MIN_SUBDIVISION_SPACING_PX / pxPerMs),
   );
+  return steps.find(stepMs => stepMs >= minStepMs) ?? steps[steps.length - 1];
 }
 
 /** Not rounded to whole milliseconds. */
