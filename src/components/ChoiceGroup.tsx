@@ -29,12 +29,12 @@ export function ChoiceGroup<Value extends string | null>({
   onChange,
 }: ChoiceGroupProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="group" aria-label={label} style={styles.group}>
       {choices.map(choice => (
         <AppButton
           key={choice.value}
-          role="radio"
-          aria-checked={choice.value === value}
+          aria-pressed={choice.value === value}
+          accessibilityState={{selected: choice.value === value}}
           label={choice.label}
           icon={choice.icon}
           isIconOnly={isIconOnly}

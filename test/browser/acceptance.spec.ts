@@ -205,7 +205,7 @@ test('acceptance check 12: remote', async ({page, app, listener}) => {
     buildSingleSequenceFile(listener.port, THREE_OSC_CUES),
   );
   await app.tapButtons('Devices', 'Add device', 'Button remote');
-  await app.tapRadio('BTHome button');
+  await app.tapButtons('BTHome button');
   await app.tapButtons('Stage button', 'Save');
   await app.tapSwitch('Learn GO');
   // Presses in the first half second of a scan are dropped as stale.

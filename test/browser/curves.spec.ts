@@ -58,6 +58,11 @@ test.describe('the recorder', () => {
     await expect(app.getControl(/^Track \/xy/)).toHaveCount(2);
   });
 
+  test('asks before the show is closed during a take', async ({app}) => {
+    await app.tapButtons('Library');
+    await expect(app.dialog).toContainText('will be lost');
+  });
+
   test('counts a malformed packet and keeps recording', async ({
     page,
     listener,
@@ -96,8 +101,11 @@ test.describe('the curve editor', () => {
   }) => {
     const point = await getPointPosition(page, 1000, 0.5);
     await page.touchscreen.tap(point.x, point.y);
-    await app.tapRadio('Bézier');
-    await expect(app.getControl('Bézier', 'radio')).toBeChecked();
+    await app.tapButtons('Bézier');
+    await expect(app.getControl('Bézier')).toHaveAttribute(
+      'aria-pressed',
+      'true',
+    );
     await touch.dragTo(
       await getPointPosition(page, 1333, 0.5),
       await getPointPosition(page, 3000, 0.2),

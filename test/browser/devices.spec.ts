@@ -52,7 +52,7 @@ test('denied Bluetooth shows a banner that links to settings', async ({
 test('a MIDI cue reaches the chosen port', async ({page, app}) => {
   await app.addCue('MIDI', 2);
   await app.tapButtons('Add MIDI port', 'Stage keyboard', 'Save');
-  await app.tapRadio('Program change');
+  await app.tapButtons('Program change');
   await app.enterText('Program', '5');
   await app.tapButtons('Send now');
   await expect(await openStage(page, app)).toContainText('C0 05');

@@ -82,7 +82,7 @@ test('a fader drag sets its channel in one undo step', async ({
 
 test('a colour reaches every RGB fixture', async ({app, listener}) => {
   await inspectCue(app, 2);
-  await app.tapRadio('Colour');
+  await app.tapButtons('Colour');
   await app.enterText('RGB fixtures', '2-7');
   await app.tapRadio('Magenta');
   await app.tapButtons('Send now');

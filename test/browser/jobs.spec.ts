@@ -23,7 +23,7 @@ test('a song: 64 colour changes on the beat, from one GO', async ({
   await app.enterText('Tempo', '240');
   await app.tapButtons('Done', 'Add at playhead', 'DMX', 'Add Art-Net node');
   await app.saveNetworkDevice(listener.port);
-  await app.tapRadio('Colour');
+  await app.tapButtons('Colour');
   await app.tapRadio('Red');
   await app.tapButtons('Cue actions', 'Duplicate');
   await app.waitForInspector(3);
@@ -89,7 +89,7 @@ test('a rehearsal: edit around cue 44 of 150 and run from it', async ({
   await app.getField('Find a cue').fill('44');
   await app.getCell(44, 'Cue 44').tap();
   await app.addCue('DMX', '44.5');
-  await app.tapRadio('Ranges');
+  await app.tapButtons('Ranges');
   await app.getField('Channels').fill('200-202');
   await app.inspector.getByRole('button', {name: 'Set', exact: true}).tap();
   await app.tapButtons('Close Inspector');

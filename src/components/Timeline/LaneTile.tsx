@@ -36,7 +36,7 @@ interface OutlineProps {
 }
 
 /** With more blocks than this in a tile, only those with room get a label. */
-const MAX_BLOCK_VIEW_COUNT = 12;
+const MAX_BLOCK_VIEW_COUNT = 48;
 const STATUSES = ['running', 'failed', 'standby'] as const;
 
 function StatusOutlines({cues, traceBlocks}: OutlineProps) {
