@@ -54,7 +54,7 @@ function readTransport(
   previous: TransportSnapshot,
   nowMs: number,
 ): TransportSnapshot {
-  const {show, position, play, player} = session;
+  const {position, play, player} = session;
   const state = getTransportState(session);
   return {
     ...position,
@@ -63,7 +63,7 @@ function readTransport(
     isAtEnd:
       position.standbyCueId === null &&
       getActiveCues(session).length > 0 &&
-      !findNextPlayableItem(show, position),
+      !findNextPlayableItem(session),
     isOutputLive:
       state === 'running' || state === 'paused' || player.dmx.isLive(),
     currentCueId: session.currentCueId,

@@ -1,13 +1,16 @@
 import maxBy from 'lodash/maxBy';
+import {findCue} from '@/document/cueSearch';
 import {createCountdown} from '@/engine/anchors';
+import {isCueEnabled} from '@/engine/showQueries';
 import type {ActiveCue} from '@/engine/types';
-import type {AudioFade, TransportSnapshot} from '@/types';
+import type {AudioFade, ShowDocument, TransportSnapshot} from '@/types';
 import {readAnchor} from '@/utils/clock';
 import {convertDbToGain, createRamp} from './envelope';
 import {createSoundPlayback} from './soundPlayback';
 import type {SoundPlayback} from './soundPlayback';
 
 export const MIN_REJOIN_LEAD_MS = 50;
+const GAIN_EDIT_RAMP_MS = 100;
 
 /** The sound of a cue that has fired. */
 export interface ActiveSound extends SoundPlayback<ActiveCue<'audio'>> {
@@ -16,6 +19,8 @@ export interface ActiveSound extends SoundPlayback<ActiveCue<'audio'>> {
   scheduledEndMs: number;
   /** How far ahead the next voice is opened after a late one. It doubles on each attempt. */
   rejoinLeadMs: number;
+  /** The cue's gain as last edited, before fade cues. 0 while it is muted. */
+  editedGain: number;
 }
 
 export function createActiveSound(activeCue: ActiveCue<'audio'>): ActiveSound {
@@ -24,12 +29,37 @@ export function createActiveSound(activeCue: ActiveCue<'audio'>): ActiveSound {
     phase: 'opening',
     scheduledEndMs: activeCue.endMs,
     rejoinLeadMs: MIN_REJOIN_LEAD_MS,
+    editedGain: convertDbToGain(activeCue.cue.payload.gainDb),
   };
 }
 
 /** Makes `sound` request a new voice that starts, in step, at `atMs`. */
 export function moveJoinPoint(sound: ActiveSound, atMs: number): void {
   sound.joinMs = readAnchor(sound.timing.elapsed, atMs);
+}
+
+function isStopping({timing, scheduledEndMs}: ActiveSound): boolean {
+  return timing.endMs < scheduledEndMs;
+}
+
+/** Applies an edit of the cue's gain, mute or disarm, so that levels can be set by ear. */
+export function applyEditedGain(
+  sound: ActiveSound,
+  show: ShowDocument,
+  nowMs: number,
+): void {
+  const {timing} = sound;
+  const cue = findCue(show, timing.cue.id);
+  if (cue?.kind !== 'audio' || isStopping(sound)) {
+    return;
+  }
+  const isAudible = timing.reason === 'send-now' || isCueEnabled(show, cue);
+  const gain = isAudible ? convertDbToGain(cue.payload.gainDb) : 0;
+  if (gain !== sound.editedGain) {
+    const startMs = readAnchor(timing.elapsed, nowMs);
+    sound.level = createRamp(sound.level, startMs, GAIN_EDIT_RAMP_MS, gain);
+    sound.editedGain = gain;
+  }
 }
 
 /** A sound that is fading to a stop accepts only a fade that stops it sooner. */
@@ -45,8 +75,7 @@ export function applyFadeCue(
   const endMs = stop
     ? Math.min(timing.endMs, startMs + durationMs)
     : timing.endMs;
-  const isStopping = timing.endMs < sound.scheduledEndMs;
-  if (!isStopping || endMs < timing.endMs) {
+  if (!isStopping(sound) || endMs < timing.endMs) {
     sound.level = createRamp(
       sound.level,
       startMs,

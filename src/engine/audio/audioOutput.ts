@@ -6,8 +6,10 @@ import type {
   Clock,
   OutputRouter,
   Scheduler,
+  ShowDocument,
 } from '@/types';
 import {
+  applyEditedGain,
   applyFadeCue,
   createActiveSound,
   getMusicRemaining,
@@ -228,6 +230,10 @@ export function createAudioOutput({
           endAtMs: nowMs + fadeMs,
         });
       }
+    },
+
+    applyEditedGains(show: ShowDocument, nowMs: number): void {
+      soundByCue.forEach(sound => applyEditedGain(sound, show, nowMs));
     },
 
     closeFadingVoices(): void {

@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy';
 import {findRowIndex} from '@/document/chains';
 import {getCues} from '@/engine/showQueries';
 import type {Id, SetlistItem, ShowDocument, ShowPosition} from '@/types';
+import type {Session} from './session';
 
 export function getSetlistItems(
   show: ShowDocument,
@@ -77,14 +78,15 @@ export function getLaterSequenceIds(
 }
 
 /** The first item after the current one that has a cue to stand by. */
-export function findNextPlayableItem(
-  show: ShowDocument,
-  position: ShowPosition,
-): SetlistItem | undefined {
+export function findNextPlayableItem({
+  show,
+  position,
+  successorItemId,
+}: Session): SetlistItem | undefined {
   const items = getSetlistItems(show, position.setlistId);
   const currentIndex = items.findIndex(({id}) => id === position.setlistItemId);
   return currentIndex === -1
-    ? undefined
+    ? items.find(({id}) => id === successorItemId)
     : items
         .slice(currentIndex + 1)
         .find(item => getCues(show, item.sequenceId).length > 0);

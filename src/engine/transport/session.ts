@@ -57,6 +57,8 @@ export interface Session {
   phase: 'stopped' | 'cued' | 'started';
   /** The active sequence has had a GO or Play since standby moved to it, or to its setlist item. */
   hasItemFired: boolean;
+  /** The item that was next when the current one was removed from the setlist. */
+  successorItemId: Id | null;
   isPaused: boolean;
   /** The playhead was moved while paused, so resuming restarts from it. */
   isSeekPending: boolean;
@@ -101,6 +103,7 @@ export function createSession(
     ...options,
     phase: 'stopped',
     hasItemFired: false,
+    successorItemId: null,
     isPaused: false,
     isSeekPending: false,
     isRestorePending: position.standbyCueId !== (firstCue?.id ?? null),

@@ -13,7 +13,7 @@ import {
 } from '@/engine/showQueries';
 import type {Cue, Id, ShowDocument, TimeAnchor} from '@/types';
 import {readAnchor} from '@/utils/clock';
-import {resolveSetlistItem} from './position';
+import {findNextPlayableItem, resolveSetlistItem} from './position';
 import {
   cancelCues,
   removeRun,
@@ -171,8 +171,11 @@ export function updateShow(
   const hasChangedCues =
     show.cuesBySequenceId !== session.show.cuesBySequenceId;
   const pendingCues = hasChangedCues ? listPendingCues(session) : [];
+  const nextItemId = findNextPlayableItem(session)?.id ?? null;
   session.show = show;
   session.position = resolveSetlistItem(show, session.position);
+  session.successorItemId = session.position.setlistItemId ? null : nextItemId;
+  session.player.audio.applyEditedGains(show, nowMs);
   if (!hasChangedCues) {
     return;
   }
@@ -183,7 +186,8 @@ export function updateShow(
   const {sequenceIds} = show.show;
   const {sequenceId} = session.position;
   if (sequenceId === null || !sequenceIds.includes(sequenceId)) {
-    standBySequence(session, sequenceIds[0] ?? null);
+    const nextSequenceId = findNextPlayableItem(session)?.sequenceId;
+    standBySequence(session, nextSequenceId ?? sequenceIds[0] ?? null);
     session.phase = 'stopped';
   } else if (getActiveCues(session) !== previousCues) {
     if (session.play && !session.isSeekPending) {

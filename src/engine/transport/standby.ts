@@ -45,6 +45,7 @@ export function standBySequence(session: Session, sequenceId: Id | null): void {
     sequenceId,
     standbyCueId: getCues(session.show, sequenceId)[0]?.id ?? null,
   });
+  session.successorItemId = null;
   session.phase = 'cued';
   session.isRestorePending = session.entry?.sequenceId === sequenceId;
   session.isSeekPending = false;
@@ -67,7 +68,7 @@ function isFinalChainRunning(session: Session): boolean {
 
 /** Moves standby to the next setlist item once the final chain has ended. */
 export function advanceSetlist(session: Session): void {
-  const {show, position, phase, play} = session;
+  const {position, phase, play} = session;
   if (
     position.standbyCueId !== null ||
     phase !== 'started' ||
@@ -77,7 +78,7 @@ export function advanceSetlist(session: Session): void {
   ) {
     return;
   }
-  const nextItem = findNextPlayableItem(show, position);
+  const nextItem = findNextPlayableItem(session);
   if (session.entry && nextItem?.sequenceId === position.sequenceId) {
     // The same sequence twice in a row is entered twice.
     session.entry = {...session.entry, sequenceId: null};

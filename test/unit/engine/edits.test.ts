@@ -163,6 +163,46 @@ describe('an edit during a GO run', () => {
   });
 });
 
+describe('editing a playing sound', () => {
+  test.each([
+    ['its gain', {payload: {gainDb: -20}}, 0.1],
+    ['disarmed', {disarmed: true}, 0],
+    ['its name', {name: 'Renamed'}, 1],
+  ])(
+    'to set %s gives it the expected gain',
+    async (_name, fields, expectedGain) => {
+      const engine = await editDuringRun(
+        'go',
+        [buildSoundCue('bed', 0, 50_000)],
+        [buildSoundCue('bed', 0, 50_000, fields)],
+      );
+      expect(engine.getSoundGains()).toEqual([expectedGain]);
+    },
+  );
+});
+
+describe('removing the playing song of three', () => {
+  const show = buildSetlistShow(
+    ...['A', 'B', 'C'].map(id => [buildOscCue(id, 0, {durationMs: 1000})]),
+  );
+  const [setlist] = show.setlists;
+  const setlists = [
+    {...setlist, items: [setlist.items[0], {...setlist.items[2], order: 1}]},
+  ];
+
+  test.each([
+    ['from the setlist', show.sequences],
+    ['from the show', [show.sequences[0], show.sequences[2]]],
+  ])('%s leads to the third', async (_name, sequences) => {
+    const engine = await startEngine('go', show);
+    await engine.advanceTo(2000);
+    await engine.dispatch('go');
+    await engine.updateShow({sequences, setlists});
+    await engine.advanceTo(5000);
+    expect(engine.getTransport().standbyCueId).toBe('C');
+  });
+});
+
 describe('standby after an edit', () => {
   test('moves to the next head when its cue is deleted', async () => {
     const engine = await editDuringRun(
