@@ -12,6 +12,7 @@ import {layoutStyles} from '@/theme';
 interface FormScrollViewProps {
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
+  onTouchStart?(): void;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export const FocusedInputContext = createContext(
 export function FormScrollView({
   style,
   contentStyle,
+  onTouchStart,
   children,
 }: FormScrollViewProps) {
   const scrollRef = useRef<ScrollView>(null);
@@ -48,6 +50,7 @@ export function FormScrollView({
       ref={scrollRef}
       style={style}
       keyboardShouldPersistTaps="handled"
+      onTouchStart={onTouchStart}
       onLayout={revealFocusedInput}>
       <View
         ref={contentRef}

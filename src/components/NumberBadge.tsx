@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import type {CueStatus} from '@/store/playbackStore';
-import {colors, radii, spacing, toneColors} from '@/theme';
+import {colors, radii, toneColors} from '@/theme';
 import {AppText} from './AppText';
 
 interface NumberBadgeProps {
@@ -8,7 +8,7 @@ interface NumberBadgeProps {
   status: CueStatus | null;
 }
 
-const MAX_LARGE_CHARACTER_COUNT = 4;
+const MAX_LARGE_CHARACTER_COUNT = 3;
 
 export function NumberBadge({number, status}: NumberBadgeProps) {
   return (
@@ -28,11 +28,11 @@ export function NumberBadge({number, status}: NumberBadgeProps) {
 const styles = StyleSheet.create({
   badge: {
     minWidth: 34,
-    maxWidth: 48,
+    maxWidth: 44,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.badge,
     backgroundColor: colors.badge,
   },

@@ -4,17 +4,24 @@ import {useAnchoredTime} from '@/hooks/useAnchoredTime';
 import type {TimeAnchor} from '@/types';
 
 interface ProgressFillProps {
-  elapsed: TimeAnchor;
-  durationMs: number;
+  position: TimeAnchor;
+  startMs?: number;
+  endMs: number;
   color: string;
 }
 
 /** Fills its parent from the left. */
-export function ProgressFill({elapsed, durationMs, color}: ProgressFillProps) {
-  const elapsedMs = useAnchoredTime(elapsed);
+export function ProgressFill({
+  position,
+  startMs = 0,
+  endMs,
+  color,
+}: ProgressFillProps) {
+  const positionMs = useAnchoredTime(position);
+  const durationMs = Math.max(1, endMs - startMs);
   const progressStyle = useAnimatedStyle(() => ({
     transform: [
-      {scaleX: clamp(elapsedMs.get() / Math.max(1, durationMs), 0, 1)},
+      {scaleX: clamp((positionMs.get() - startMs) / durationMs, 0, 1)},
     ],
   }));
   return (

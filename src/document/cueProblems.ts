@@ -7,6 +7,7 @@ import type {
   DeviceKind,
   RecordMap,
   ShowDocument,
+  Sound,
 } from '@/types';
 
 import {getDeviceIds, getDmxUniverse} from './cueReferences';
@@ -134,12 +135,22 @@ export function findCueProblem(
 }
 
 /** `findCueProblem` with a cache, so that an edit rechecks only the cues that it changed. */
-export function createProblemFinder(environment: Omit<CueEnvironment, 'show'>) {
+export function createProblemFinder(
+  devices: RecordMap<Device>,
+  healthByDeviceId: RecordMap<DeviceHealth>,
+  soundsByUri: RecordMap<Sound>,
+) {
+  const hasSound = (fileUri: string) => Object.hasOwn(soundsByUri, fileUri);
   const problemByPayload = new WeakMap<Cue['payload'], string | null>();
   return (cue: Cue, show: ShowDocument): string | null => {
     let problem = problemByPayload.get(cue.payload);
     if (problem === undefined) {
-      problem = findCueProblem(cue, {...environment, show});
+      problem = findCueProblem(cue, {
+        devices,
+        healthByDeviceId,
+        hasSound,
+        show,
+      });
       // A fade's target and a curve's points are outside the payload.
       if (cue.kind !== 'audio' && cue.kind !== 'curve') {
         problemByPayload.set(cue.payload, problem);

@@ -55,7 +55,7 @@ export function useAddCue() {
   ): void {
     applyEdit(addCue({sequenceId, kind, position, ...options}), ([cueId]) => {
       // A new cue is shown among its neighbours, not among search results.
-      stores.editor.setState({searchQuery: '', isProblemFilterOn: false});
+      stores.editor.getState().clearFilters();
       stores.editor.getState().inspectCue(cueId);
     });
   }

@@ -67,21 +67,21 @@ export function useDraftText(committedText: string, onCommit: CommitText) {
     return message;
   });
 
+  /** The tap that leaves a field can also close its form, so a refusal is a notice too. */
+  const leaveField = useStableCallback(() => {
+    const message = commitDraft();
+    if (message) {
+      showErrorNotice(`Not changed. ${message}`);
+    }
+  });
+
   function changeDraft(text: string): void {
     draftRef.current = text;
-    commitActiveDraft = commitDraft;
+    commitActiveDraft = leaveField;
     setDraftText(text);
   }
 
-  useEffect(
-    () => () => {
-      const message = commitDraft();
-      if (message) {
-        showErrorNotice(message);
-      }
-    },
-    [commitDraft],
-  );
+  useEffect(() => leaveField, [leaveField]);
 
   return {
     text: draftText ?? committedText,
@@ -90,5 +90,6 @@ export function useDraftText(committedText: string, onCommit: CommitText) {
       refusal.committedText === committedText ? refusal.message : '',
     changeDraft,
     commitDraft,
+    leaveField,
   };
 }

@@ -1,4 +1,6 @@
 import {useMemo} from 'react';
+import {createProblemFinder} from '@/document/cueProblems';
+import {searchCues} from '@/document/cueSearch';
 import type {CuePosition} from '@/document/edits';
 import type {Cue} from '@/types';
 import {readAnchor} from '@/utils/clock';
@@ -27,6 +29,20 @@ export function useEditorReader() {
       return getShownSequence().cues.filter(cue => selectedCueIds.has(cue.id));
     }
 
+    /** The cues that pass the list's search and problem filter. */
+    function getMatchingCues(): readonly Cue[] {
+      const {show, cues} = getShownSequence();
+      const {searchQuery, isProblemFilterOn} = stores.editor.getState();
+      const findProblem = createProblemFinder(
+        stores.document.getState().workspace.devices,
+        stores.connection.getState().healthByDeviceId,
+        stores.sounds.getState().soundsByUri,
+      );
+      return searchCues(cues, searchQuery).filter(
+        cue => !isProblemFilterOn || findProblem(cue, show),
+      );
+    }
+
     /** The playhead `agoMs` ago, or 0 while the transport is in another sequence. */
     function getPlayheadMs(agoMs = 0): number {
       const {sequenceId, playhead} = stores.playback.getState().transport;
@@ -49,6 +65,7 @@ export function useEditorReader() {
       getShow: () => getShownSequence().show,
       getSequence: () => getShownSequence().sequence,
       getCues: () => getShownSequence().cues,
+      getMatchingCues,
       getSelectedCues,
       getPlayheadMs,
       getInsertPosition,

@@ -11,12 +11,7 @@ export function useProblemFinder(): (cue: Cue) => string | null {
   const soundsByUri = useSoundStore(state => state.soundsByUri);
   const healthByDeviceId = useConnectionStore(state => state.healthByDeviceId);
   const findProblem = useMemo(
-    () =>
-      createProblemFinder({
-        devices,
-        healthByDeviceId,
-        hasSound: fileUri => Object.hasOwn(soundsByUri, fileUri),
-      }),
+    () => createProblemFinder(devices, healthByDeviceId, soundsByUri),
     [devices, healthByDeviceId, soundsByUri],
   );
   return useCallback(cue => findProblem(cue, show), [findProblem, show]);

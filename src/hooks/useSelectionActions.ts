@@ -86,7 +86,7 @@ export function useSelectionActions() {
     moveSelectedRows,
     clearSelection,
     selectAll() {
-      selectCues(reader.getCues().map(cue => cue.id));
+      selectCues(reader.getMatchingCues().map(cue => cue.id));
       editorStore.setState({isMultiSelecting: true, isInspectorOpen: false});
     },
     linkSelection: () => applyEdit(linkCues(getTarget())),

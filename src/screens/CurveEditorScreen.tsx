@@ -5,6 +5,7 @@ import {RecorderPanel} from '@/components/CurveEditor/RecorderPanel';
 import {EmptyPanel} from '@/components/EmptyPanel';
 import {useDocumentStore} from '@/hooks/useApp';
 import {findShowCue, useSequence} from '@/hooks/useOpenShow';
+import {usePinnedSequence} from '@/hooks/usePinnedSequence';
 import type {AppRoutes} from '@/types/navigation';
 
 export function CurveEditorScreen({
@@ -14,6 +15,7 @@ export function CurveEditorScreen({
   const {show, sequence} = useSequence();
   const isLocked = useDocumentStore(state => state.isLocked);
   const cue = findShowCue(show, sequence.id, cueId);
+  usePinnedSequence();
   if (cue) {
     return <CurvePanel key={cue.id} cue={cue} />;
   }

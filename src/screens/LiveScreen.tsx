@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {AppButton} from '@/components/AppButton';
 import {CurrentCuePanel} from '@/components/Live/CurrentCuePanel';
@@ -9,7 +9,11 @@ import {SetlistSheet, SizeSheet} from '@/components/Live/LiveSheets';
 import {StandbyCard} from '@/components/Live/StandbyCard';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {StandbyPickerSheet} from '@/components/StandbyPickerSheet';
-import {usePreferencesStore, useTransport} from '@/hooks/useApp';
+import {
+  useEditorStore,
+  usePreferencesStore,
+  useTransport,
+} from '@/hooks/useApp';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useMeasuredSize} from '@/hooks/useMeasuredSize';
 import {useSequence} from '@/hooks/useOpenShow';
@@ -47,6 +51,9 @@ export function LiveScreen() {
   const {size, onLayout} = useMeasuredSize();
   const fontSizes = size && getLiveFontSizes({...size, nameScale, timerScale});
 
+  // Leaving shows the sequence that was last on stage.
+  const showSequence = useEditorStore(state => state.showSequence);
+  useEffect(() => showSequence(sequence.id), [showSequence, sequence.id]);
   // Android's Back is an edge swipe, which is easily made by accident on stage.
   useHardwareBack(closeSheet);
 

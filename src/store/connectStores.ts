@@ -12,7 +12,7 @@ import type {
   Workspace,
 } from '@/types';
 import type {DocumentState} from './documentState';
-import type {EditorState} from './editorStore';
+import {isEditorInUse, type EditorState} from './editorStore';
 import {isTransportActive, type PlaybackState} from './playbackStore';
 
 interface ConnectOptions {
@@ -65,12 +65,13 @@ export function connectDocumentStore(options: ConnectOptions): void {
     if (openShow === previous?.openShow) {
       return;
     }
-    stores.editor.getState().syncWithShow(openShow);
     if (openShow && openShow.show.id === previous?.openShow?.show.id) {
       engine.dispatch({type: 'update-show', show: openShow});
     } else {
       switchShow(openShow);
     }
+    const {sequenceId} = stores.playback.getState().transport;
+    stores.editor.getState().syncWithShow(openShow, sequenceId);
   }
 
   forwardChange(stores.document.getState().workspace);
@@ -79,7 +80,7 @@ export function connectDocumentStore(options: ConnectOptions): void {
   );
 }
 
-/** Persists the show position, and makes the editor follow setlist jumps. */
+/** Persists the show position, and makes an unused editor follow playback to the next sequence. */
 export function connectPlaybackStore(options: ConnectOptions): void {
   const {stores, preferenceStorage} = options;
   stores.playback.subscribe(({transport}, {transport: previousTransport}) => {
@@ -91,8 +92,12 @@ export function connectPlaybackStore(options: ConnectOptions): void {
     if (position && !shallow(position, getPositionToStore(previousTransport))) {
       preferenceStorage.writePosition(openShow.show.id, position);
     }
-    if (transport.sequenceId !== previousTransport.sequenceId) {
-      stores.editor.getState().showSequence(transport.sequenceId);
+    const editor = stores.editor.getState();
+    const isFollowing =
+      editor.sequenceId === previousTransport.sequenceId &&
+      !isEditorInUse(editor);
+    if (isFollowing || previousTransport.sequenceId === null) {
+      editor.showSequence(transport.sequenceId);
     }
   });
 }

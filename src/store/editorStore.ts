@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import {createStore} from 'zustand/vanilla';
 import {getChainIndex} from '@/document/chains';
 import type {CueClipboard} from '@/document/edits';
@@ -26,17 +27,20 @@ export interface EditorState extends SequenceViewState {
   /** The sequence on screen, which can differ from the one that is playing. */
   sequenceId: Id | null;
   clipboard: CueClipboard | null;
+  /** How many open dialogs and screens depend on `sequenceId`. */
+  pinCount: number;
   showSequence(sequenceId: Id | null): void;
   /** Drops ids that `show` no longer contains. */
-  syncWithShow(show: ShowDocument | null): void;
+  syncWithShow(show: ShowDocument | null, fallbackSequenceId: Id | null): void;
   /** Replaces the selection and reveals its first cue. */
   selectCues(cueIds: readonly Id[]): void;
   inspectCue(cueId: Id): void;
-  /** Handles a tap on a block or a row. */
-  pressCue(cueId: Id): void;
-  /** Selects every row from the most recently selected cue to `cueId`. */
-  extendSelection(cueId: Id, visibleCues: readonly Cue[]): void;
+  /** Handles a tap on a block, a row or a folded chain. */
+  pressCues(cueIds: readonly Id[]): void;
+  /** Selects each of `listedCues` from the most recently selected one through `endCues`. */
+  extendSelection(endCues: readonly Cue[], listedCues: readonly Cue[]): void;
   clearSelection(): void;
+  clearFilters(): void;
   toggleChainFold(headId: Id): void;
 }
 
@@ -52,12 +56,20 @@ const INITIAL_VIEW_STATE: SequenceViewState = {
   isProblemFilterOn: false,
 };
 
-function toggleMember(ids: ReadonlySet<Id>, id: Id): Set<Id> {
-  const toggledIds = new Set(ids);
-  if (!toggledIds.delete(id)) {
-    toggledIds.add(id);
-  }
-  return toggledIds;
+/** Removes `members` if `ids` has the first of them, and otherwise adds them. */
+function toggleMembers(ids: ReadonlySet<Id>, members: readonly Id[]): Set<Id> {
+  return new Set(
+    ids.has(members[0]) ? difference([...ids], members) : [...ids, ...members],
+  );
+}
+
+/** True while showing another sequence would interrupt the user. */
+export function isEditorInUse(state: EditorState): boolean {
+  return (
+    state.pinCount > 0 ||
+    state.selectedCueIds.size > 0 ||
+    state.searchQuery !== ''
+  );
 }
 
 export function createEditorStore() {
@@ -65,6 +77,7 @@ export function createEditorStore() {
     ...INITIAL_VIEW_STATE,
     sequenceId: null,
     clipboard: null,
+    pinCount: 0,
 
     showSequence(sequenceId) {
       if (sequenceId !== get().sequenceId) {
@@ -72,11 +85,11 @@ export function createEditorStore() {
       }
     },
 
-    syncWithShow(show) {
+    syncWithShow(show, fallbackSequenceId) {
       const {sequenceId, selectedCueIds, showSequence} = get();
       const cues = sequenceId && show?.cuesBySequenceId[sequenceId];
       if (!cues) {
-        showSequence(show?.show.sequenceIds[0] ?? null);
+        showSequence(fallbackSequenceId);
         return;
       }
       const {rowIndexByCueId} = getChainIndex(cues);
@@ -100,21 +113,27 @@ export function createEditorStore() {
       set({isInspectorOpen: true, isMultiSelecting: false});
     },
 
-    pressCue(cueId) {
+    pressCues(cueIds) {
       if (get().isMultiSelecting) {
-        const selectedCueIds = toggleMember(get().selectedCueIds, cueId);
-        set({selectedCueIds, revealRequest: {cueId}});
+        const selectedCueIds = toggleMembers(get().selectedCueIds, cueIds);
+        set({selectedCueIds, revealRequest: {cueId: cueIds[0]}});
+      } else if (cueIds.length === 1) {
+        get().inspectCue(cueIds[0]);
       } else {
-        get().inspectCue(cueId);
+        get().selectCues(cueIds);
       }
     },
 
-    extendSelection(cueId, visibleCues) {
+    extendSelection(endCues, listedCues) {
       const selectedIds = [...get().selectedCueIds];
-      const endpointIndexes = [selectedIds.at(-1), cueId]
-        .map(id => visibleCues.findIndex(cue => cue.id === id))
+      const endpointIndexes = [
+        selectedIds.at(-1),
+        endCues[0].id,
+        endCues.at(-1)?.id,
+      ]
+        .map(id => listedCues.findIndex(cue => cue.id === id))
         .filter(rowIndex => rowIndex >= 0);
-      const rangeIds = visibleCues
+      const rangeIds = listedCues
         .slice(Math.min(...endpointIndexes), Math.max(...endpointIndexes) + 1)
         .map(cue => cue.id);
       set({
@@ -129,8 +148,12 @@ export function createEditorStore() {
       set({isMultiSelecting: false});
     },
 
+    clearFilters() {
+      set({searchQuery: '', isProblemFilterOn: false});
+    },
+
     toggleChainFold(headId) {
-      set({foldedHeadIds: toggleMember(get().foldedHeadIds, headId)});
+      set({foldedHeadIds: toggleMembers(get().foldedHeadIds, [headId])});
     },
   }));
 }

@@ -1,10 +1,20 @@
 const EDGE_ZONE_PX = 48;
 const MAX_STEP_PX = 16;
+/** A drag that begins in an edge zone scrolls only after this much travel towards that edge. */
+const MIN_TRAVEL_PX = 24;
 
-/** Pixels to scroll in one frame while a drag is held at `position` in a view of `length`. */
-export function getEdgeScrollStep(position: number, length: number): number {
+/** Pixels to scroll in one frame while a drag from `startPosition` is at `position` in a view of `length`. */
+export function getEdgeScrollStep(
+  startPosition: number,
+  position: number,
+  length: number,
+): number {
   'worklet';
-  const startDepth = Math.max(0, 1 - position / EDGE_ZONE_PX);
-  const endDepth = Math.max(0, 1 - (length - position) / EDGE_ZONE_PX);
-  return MAX_STEP_PX * (Math.min(1, endDepth) - Math.min(1, startDepth));
+  const travel = position - startPosition;
+  if (Math.abs(travel) < MIN_TRAVEL_PX) {
+    return 0;
+  }
+  const edgeDistance = travel > 0 ? length - position : position;
+  const depth = Math.min(1, Math.max(0, 1 - edgeDistance / EDGE_ZONE_PX));
+  return Math.sign(travel) * depth * MAX_STEP_PX;
 }

@@ -70,6 +70,20 @@ test.describe('with four cues', () => {
     await expect.poll(app.listRowNumbers).toEqual(['3', '1', '2', '4']);
   });
 
+  test('an action on a folded row reaches its whole chain', async ({app}) => {
+    await app.tapButtons('Fold chain 1');
+    await app.getCell(1, 'Cue 1').tap();
+    await app.tapButtons('Delete selection');
+    await expect.poll(app.listRowNumbers).toEqual(['3', '4']);
+  });
+
+  test('Select all takes only the matches of a search', async ({page, app}) => {
+    await app.getField('Find a cue').fill('door');
+    await selectRows(app, []);
+    await app.tapButtons('Select all');
+    await expect(page.getByText('1 selected')).toBeVisible();
+  });
+
   test('a long press selects the range from the selected row', async ({
     page,
     app,

@@ -60,6 +60,18 @@ test('an OSC address without a slash is refused', async ({app}) => {
   await expect(app.getField('Address')).toHaveValue('/one');
 });
 
+test('a bad value is reported when closing the sheet discards it', async ({
+  page,
+  app,
+}) => {
+  await inspectCue(app, 1);
+  await app.getField('Start').fill('5x');
+  await app.tapButtons('Close Inspector');
+  await expect(page.getByRole('alert')).toContainText(
+    'Not changed. Not a time.',
+  );
+});
+
 test('Send now does not move standby', async ({app, listener}) => {
   await inspectCue(app, 2);
   await app.tapButtons('Send now');

@@ -149,3 +149,37 @@ test('the log filters failures', async ({page, app, pressGo}) => {
   await app.tapSwitch('Failures only');
   await expect(page.getByTestId(/^log-/)).toHaveText([/Thunder/]);
 });
+
+test('the end of a song does not interrupt typing', async ({
+  page,
+  app,
+  listener,
+}) => {
+  await app.tapButtons('Stand by 2');
+  await app.getCell(2, 'Thunder').tap();
+  await app.enterText('Duration', '2');
+  await app.tapButtons('GO');
+  await app.getField('Note').tap();
+
+  await expect(app.standby).toContainText('Standby in Song 2');
+  await page.keyboard.press('Space');
+
+  await expect(app.getField('Note')).toBeFocused();
+  expect(listAddresses(listener)).toEqual(['/two']);
+});
+
+test('Display mode says when the show has been stopped', async ({
+  page,
+  app,
+}) => {
+  await app.tapButtons('GO', 'Stop', 'Display mode');
+  await expect(page.getByText('Stopped · Cue 1')).toBeVisible();
+});
+
+test('Display mode names the next automatic cue of a one-GO song', async ({
+  app,
+}) => {
+  await app.getCell(1, 'Follow').tap();
+  await app.tapButtons('Auto-follow', 'GO', 'Display mode');
+  await expect(app.standby).toContainText(/Next, without a GO.*Thunder/);
+});

@@ -52,7 +52,7 @@ function CueList({
     rows,
     bottomInset,
   );
-  const actions = useRowActions(rows);
+  const actions = useRowActions(rows, isFiltered);
   const duplicateNumbers = useMemo(() => findDuplicateNumbers(cues), [cues]);
   const isLocked = useDocumentStore(state => state.isLocked);
   const isReorderable = !isFiltered && !isLocked;
@@ -64,6 +64,9 @@ function CueList({
       const chain = chainByRowIndex[rowIndex];
       const chainRole = isFiltered ? null : getChainRole(chain, rowIndex);
       const isFolded = chainRole === 'head' && foldedHeadIds.has(cue.id);
+      const foldedCues = isFolded
+        ? cues.slice(rowIndex, chain.lastIndex + 1)
+        : null;
       const warning = [
         isFolded && `+${formatQuantity(chain.lastIndex - rowIndex, 'cue')}`,
         cue.disarmed && 'Disarmed',
@@ -76,7 +79,8 @@ function CueList({
         <CueRow
           cue={cue}
           summary={describePayload(cue, show)}
-          problem={findProblem(cue)}
+          foldedCues={foldedCues}
+          problem={findProblem(foldedCues?.find(findProblem) ?? cue)}
           warning={warning}
           chainRole={isFolded ? 'folded' : chainRole}
           columns={columns}

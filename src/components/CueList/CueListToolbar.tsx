@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useEffect} from 'react';
 import {View} from 'react-native';
 import {AppButton} from '@/components/AppButton';
 import {SelectModeButton} from '@/components/Editor/SelectModeButton';
@@ -21,6 +21,9 @@ export const CueListToolbar = memo(function CueListToolbarView({
   );
   const {getInsertPosition} = useEditorReader();
   const {openAddCueMenu} = useAddCue();
+
+  // A filter must not narrow Select all while the list is hidden.
+  useEffect(() => () => editorStore.getState().clearFilters(), [editorStore]);
 
   return (
     <View style={layoutStyles.toolbar}>

@@ -23,12 +23,15 @@ import {CountdownCell, NameCell, TimeCell, type CueCaption} from './RowCells';
 
 interface CueRowProps extends CueCaption {
   cue: Cue;
+  /** The whole chain, when this row stands for it. */
+  foldedCues: readonly Cue[] | null;
   chainRole: ChainRole | null;
   columns: ColumnStyles;
   isReorderable: boolean;
   actions: RowActions;
 }
 
+const STATUS_PRIORITY = ['standby', 'failed', 'running'] as const;
 const TIME_COLUMNS = ['start', 'preWait', 'duration'] as const;
 const COUNTDOWN_COLUMNS = {waiting: 'preWait', running: 'duration', done: null};
 
@@ -44,9 +47,15 @@ function getShownRunState(state: PlaybackState, cue: Cue) {
   return isBrief ? undefined : runState;
 }
 
+function getChainStatus(state: PlaybackState, cues: readonly Cue[]) {
+  const statuses = new Set(cues.map(cue => getCueStatus(state, cue.id)));
+  return STATUS_PRIORITY.find(status => statuses.has(status)) ?? null;
+}
+
 export const CueRow = memo(function CueRowView(props: CueRowProps) {
   const {
     cue: savedCue,
+    foldedCues,
     chainRole,
     columns,
     isReorderable,
@@ -56,7 +65,11 @@ export const CueRow = memo(function CueRowView(props: CueRowProps) {
   const cue = useEditorStore(
     state => state.previewCuesById?.get(savedCue.id) ?? savedCue,
   );
-  const status = usePlaybackStore(state => getCueStatus(state, cue.id));
+  const status = usePlaybackStore(state =>
+    foldedCues
+      ? getChainStatus(state, foldedCues)
+      : getCueStatus(state, cue.id),
+  );
   const runState = usePlaybackStore(state => getShownRunState(state, cue));
   const isSelected = useEditorStore(state => state.selectedCueIds.has(cue.id));
   const editedColumn = useEditorStore(({editedCell}) =>
@@ -111,8 +124,8 @@ export const CueRow = memo(function CueRowView(props: CueRowProps) {
         ]}>
         {runState?.phase === 'running' && (
           <ProgressFill
-            elapsed={runState.elapsed}
-            durationMs={runState.isLooping ? 0 : cue.durationMs}
+            position={runState.elapsed}
+            endMs={runState.isLooping ? 0 : cue.durationMs}
             color={colors.runningFill}
           />
         )}

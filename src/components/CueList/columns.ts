@@ -29,7 +29,7 @@ export const MIN_WIDE_LIST_WIDTH = 640;
 function createColumnStyles(scale: number) {
   return StyleSheet.create({
     number: {width: 48 * Math.sqrt(scale), alignItems: 'center'},
-    name: {flex: 1, minWidth: 0},
+    name: {flex: 1, minWidth: 0, paddingLeft: 2},
     start: {width: 62 * scale, alignItems: 'flex-end'},
     preWait: {width: 46 * scale, alignItems: 'flex-end'},
     duration: {width: 62 * scale, alignItems: 'flex-end'},

@@ -5,6 +5,7 @@ import {AppText} from '@/components/AppText';
 import {ErrorText} from '@/components/Fields/FieldFrame';
 import {FormScrollView} from '@/components/FormScrollView';
 import {useDialogs} from '@/hooks/useDialogs';
+import {usePinnedSequence} from '@/hooks/usePinnedSequence';
 import {layoutStyles, spacing} from '@/theme';
 import type {Result} from '@/types';
 
@@ -29,6 +30,7 @@ export function DialogBody({
   children,
 }: DialogBodyProps) {
   const {closeDialog} = useDialogs();
+  usePinnedSequence();
   return (
     <View role="dialog" aria-label={title} style={styles.body}>
       <AppText role="heading" variant="heading" numberOfLines={2}>

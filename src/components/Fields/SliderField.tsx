@@ -47,9 +47,9 @@ export function SliderField({step, value, ...fieldProps}: SliderFieldProps) {
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={value}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
+        // The library reads a value of 0 as unset, so its range is shifted to start there.
+        value={value - range.min}
+        maximumValue={range.max - range.min}
         step={step}
         tapToSeek
         minimumTrackTintColor={colors.text}
@@ -57,8 +57,8 @@ export function SliderField({step, value, ...fieldProps}: SliderFieldProps) {
         thumbTintColor={colors.text}
         style={[layoutStyles.besideField, styles.slider]}
         onSlidingStart={finishTyping}
-        onValueChange={setSlidingValue}
-        onSlidingComplete={finishSlide}
+        onValueChange={offset => setSlidingValue(range.min + offset)}
+        onSlidingComplete={offset => finishSlide(range.min + offset)}
       />
     </View>
   );

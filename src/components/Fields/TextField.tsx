@@ -33,7 +33,7 @@ export function TextField({value, onCommit, ...fieldProps}: TextFieldProps) {
       value={draft.text}
       errorMessage={draft.errorMessage}
       onChangeText={draft.changeDraft}
-      onBlur={draft.commitDraft}
+      onBlur={draft.leaveField}
       onSubmitEditing={draft.commitDraft}
       {...fieldProps}
     />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {AppButton} from '@/components/AppButton';
+import {AppText} from '@/components/AppText';
 import {PickerField} from '@/components/Fields/PickerField';
 import {SliderField} from '@/components/Fields/SliderField';
 import {TimeField} from '@/components/Fields/TextField';
@@ -84,6 +85,10 @@ function SoundFields(props: AudioFieldProps) {
   const [isImporting, setImporting] = useState(false);
   const isMissing = payload.fileUri !== '' && !sound;
 
+  const endsInSilence =
+    !payload.loop &&
+    payload.inPointMs + durationMs > (sound?.durationMs ?? Infinity);
+
   async function pickSound(): Promise<void> {
     setImporting(true);
     const result = await importSound();
@@ -160,6 +165,11 @@ function SoundFields(props: AudioFieldProps) {
           onCommit={fadeOutMs => updatePayload(() => ({fadeOutMs}))}
         />
       </View>
+      {endsInSilence && (
+        <AppText variant="detail" tone="standby">
+          The block outlasts its sound, and Music left counts that silence.
+        </AppText>
+      )}
       <GainField {...props} />
     </>
   );

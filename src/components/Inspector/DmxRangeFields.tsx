@@ -72,6 +72,7 @@ export function DmxRangeFields({
           placeholder="1-6, 12"
           keyboardType="numbers-and-punctuation"
           style={layoutStyles.fill}
+          onSubmitEditing={setChannels}
           {...channelField.inputProps}
         />
         <InputField
@@ -79,7 +80,7 @@ export function DmxRangeFields({
           hint="0–255, %"
           keyboardType="numbers-and-punctuation"
           style={styles.level}
-          onSubmitEditing={setChannels}
+          onBlur={setChannels}
           {...levelField.inputProps}
         />
         <AppButton

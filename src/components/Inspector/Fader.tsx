@@ -56,6 +56,19 @@ export function Fader({channel, level, onCommit, onPressValue}: FaderProps) {
 
   return (
     <View style={layoutStyles.fill}>
+      <PressTarget
+        aria-label={`Type the level of channel ${channel}`}
+        style={styles.value}
+        onPress={onPressValue}>
+        <AppText
+          variant="badge"
+          tone={shownLevel === undefined ? 'muted' : 'default'}>
+          {shownLevel ?? '–'}
+        </AppText>
+        <AppText variant="small" tone="muted" numberOfLines={1}>
+          Ch {channel}
+        </AppText>
+      </PressTarget>
       <GestureDetector gesture={gesture}>
         <View
           {...createAdjustableProps({
@@ -71,19 +84,6 @@ export function Fader({channel, level, onCommit, onPressValue}: FaderProps) {
           )}
         </View>
       </GestureDetector>
-      <PressTarget
-        aria-label={`Type the level of channel ${channel}`}
-        style={styles.value}
-        onPress={onPressValue}>
-        <AppText
-          variant="badge"
-          tone={shownLevel === undefined ? 'muted' : 'default'}>
-          {shownLevel ?? '–'}
-        </AppText>
-        <AppText variant="small" tone="muted" numberOfLines={1}>
-          Ch {channel}
-        </AppText>
-      </PressTarget>
     </View>
   );
 }

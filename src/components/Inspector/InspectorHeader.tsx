@@ -37,6 +37,7 @@ export function InspectorHeader({
   const {openDialog} = useDialogs();
   const {applyEdit, tryEdit} = useEdits();
   const isNarrow = useWidthClass() === 'narrow';
+  const isLocked = useDocumentStore(state => state.isLocked);
   const templateName = useDocumentStore(
     ({workspace}) =>
       cue.templateId && workspace.templates[cue.templateId]?.name,
@@ -51,7 +52,7 @@ export function InspectorHeader({
       submitLabel: 'Save',
       onSubmit: name =>
         tryEdit(saveCueAsTemplate({...target, name}), () =>
-          showNotice('Saved to Templates'),
+          showNotice('Saved to Templates. This cue is not linked to it.'),
         ),
     });
   }
@@ -71,11 +72,12 @@ export function InspectorHeader({
         </AppText>
         <AppText
           variant="detail"
-          tone={problem ? 'failed' : 'muted'}
+          tone={(problem && 'failed') || (isLocked ? 'standby' : 'muted')}
           numberOfLines={1}>
           {[
             `${CUE_KIND_INFO[cue.kind].label} cue ${cue.number}`,
             problem,
+            isLocked && 'The show is locked',
             templateName && `Linked to ${templateName}`,
           ]
             .filter(Boolean)

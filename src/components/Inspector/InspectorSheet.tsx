@@ -25,7 +25,7 @@ type InspectorTab = 'general' | 'payload';
 
 interface CueFormProps extends InspectorHeaderProps {
   curve: Curve | undefined;
-  /** Null shows both tabs side by side. */
+  /** Null shows both side by side. A rotation then keeps the one last touched. */
   tab: InspectorTab | null;
   onChangeTab(tab: InspectorTab): void;
 }
@@ -92,6 +92,7 @@ const CueForm = memo(function CueFormView({
         {tab !== 'payload' && (
           <FormScrollView
             style={tab ? layoutStyles.fill : styles.generalColumn}
+            onTouchStart={() => onChangeTab('general')}
             contentStyle={styles.fields}>
             <GeneralFields cue={cue} />
           </FormScrollView>
@@ -99,6 +100,7 @@ const CueForm = memo(function CueFormView({
         {tab !== 'general' && (
           <FormScrollView
             style={layoutStyles.fill}
+            onTouchStart={() => onChangeTab('payload')}
             contentStyle={styles.fields}>
             {payloadFields}
           </FormScrollView>

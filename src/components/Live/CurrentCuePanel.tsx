@@ -3,27 +3,53 @@ import {AppText} from '@/components/AppText';
 import {ProgressFill} from '@/components/ProgressFill';
 import {TimeReadouts} from '@/components/Transport/TimeReadouts';
 import {usePlaybackStore, useTransport} from '@/hooks/useApp';
-import {useTransportCue} from '@/hooks/useTransportCue';
+import {useCurrentChain, useTransportCue} from '@/hooks/useTransportCue';
 import {colors, radii, spacing} from '@/theme';
+import type {Cue} from '@/types';
 import {getNameStyle, type LiveFontSizes} from './liveFontSizes';
+
+const STATE_CAPTIONS = {
+  running: {text: 'Now', tone: 'running'},
+  paused: {text: 'Paused', tone: 'standby'},
+  standby: {text: 'Last fired', tone: 'muted'},
+  idle: {text: 'Stopped', tone: 'muted'},
+} as const;
+
+/** The progress of `cue` while it runs, and then of the rest of its chain. */
+function CueProgress({cue}: {cue: Cue}) {
+  const runState = usePlaybackStore(state => state.runStateByCueId.get(cue.id));
+  const playhead = useTransport(transport => transport.playhead);
+  const chain = useCurrentChain();
+  if (runState?.phase === 'running') {
+    return (
+      <ProgressFill
+        position={runState.elapsed}
+        endMs={cue.durationMs}
+        color={colors.running}
+      />
+    );
+  }
+  return (
+    chain && (
+      <ProgressFill
+        position={playhead}
+        startMs={chain.goPointMs}
+        endMs={chain.endMs}
+        color={colors.running}
+      />
+    )
+  );
+}
 
 export function CurrentCuePanel({fontSizes}: {fontSizes: LiveFontSizes}) {
   const cue = useTransportCue('currentCueId');
-  const isPaused = useTransport(transport => transport.state === 'paused');
-  const runState = usePlaybackStore(
-    state => cue && state.runStateByCueId.get(cue.id),
-  );
+  const caption = useTransport(transport => STATE_CAPTIONS[transport.state]);
   const name = cue ? cue.name : 'Ready';
-  const cueTone = isPaused ? 'standby' : 'running';
 
   return (
     <View style={styles.panel}>
-      <AppText
-        variant="section"
-        tone={cue ? cueTone : 'muted'}
-        style={styles.caption}>
-        {isPaused ? 'Paused' : 'Now'}
-        {cue && ` · Cue ${cue.number}`}
+      <AppText variant="section" tone={caption.tone} style={styles.caption}>
+        {cue ? `${caption.text} · Cue ${cue.number}` : 'Now'}
       </AppText>
       <AppText
         testID="current-cue"
@@ -35,13 +61,7 @@ export function CurrentCuePanel({fontSizes}: {fontSizes: LiveFontSizes}) {
         {name}
       </AppText>
       <View style={styles.progressTrack}>
-        {cue && runState?.phase === 'running' && (
-          <ProgressFill
-            elapsed={runState.elapsed}
-            durationMs={cue.durationMs}
-            color={colors.running}
-          />
-        )}
+        {cue && <CueProgress cue={cue} />}
       </View>
       <TimeReadouts fontSize={fontSizes.timer} />
     </View>

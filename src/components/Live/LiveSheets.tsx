@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {TitledSheet} from '@/components/AppSheet';
 import {EmptyPanel} from '@/components/EmptyPanel';
 import {ChoiceGroup} from '@/components/ChoiceGroup';
@@ -9,6 +10,7 @@ import {RANGES} from '@/config/limits';
 import {useDispatch, usePreferencesStore, useTransport} from '@/hooks/useApp';
 import {useOpenShow} from '@/hooks/useOpenShow';
 import {useRowScroller} from '@/hooks/useRowScroller';
+import {layoutStyles} from '@/theme';
 
 interface LiveSheetProps {
   onClose(): void;
@@ -22,18 +24,19 @@ const SCALE_FIELDS = [
 export function SizeSheet({onClose}: LiveSheetProps) {
   const preferences = usePreferencesStore(state => state);
   return (
-    <TitledSheet label="Text size" height={244} onClose={onClose}>
-      <FormScrollView>
+    <TitledSheet label="Text size" height={168} onClose={onClose}>
+      <FormScrollView contentStyle={layoutStyles.fieldRow}>
         {SCALE_FIELDS.map(({key, label}) => (
-          <SliderField
-            key={key}
-            label={label}
-            unit="%"
-            range={RANGES.displayScalePercent}
-            step={5}
-            value={preferences[key]}
-            onCommit={percent => preferences.setPreference(key, percent)}
-          />
+          <View key={key} style={layoutStyles.fill}>
+            <SliderField
+              label={label}
+              unit="%"
+              range={RANGES.displayScalePercent}
+              step={5}
+              value={preferences[key]}
+              onCommit={percent => preferences.setPreference(key, percent)}
+            />
+          </View>
         ))}
       </FormScrollView>
     </TitledSheet>

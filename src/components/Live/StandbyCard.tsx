@@ -2,26 +2,39 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {BackToTopButton} from '@/components/Transport/StandbyReadout';
 import {useTransport} from '@/hooks/useApp';
-import {useTransportCue} from '@/hooks/useTransportCue';
+import {useNextFollower, useTransportCue} from '@/hooks/useTransportCue';
+import {isTransportActive} from '@/store/playbackStore';
 import {colors, layoutStyles, spacing} from '@/theme';
+import type {TransportSnapshot} from '@/types';
 import {getNameStyle, type LiveFontSizes} from './liveFontSizes';
 
+function describeEmptyStandby(transport: TransportSnapshot): string {
+  if (transport.isAtEnd) {
+    return 'No more cues';
+  }
+  return isTransportActive(transport) ? 'Next item, when this ends' : 'No cue';
+}
+
+/** Shows the cue that the next GO fires or, if there is none, the next automatic cue. */
 export function StandbyCard({fontSizes}: {fontSizes: LiveFontSizes}) {
-  const cue = useTransportCue('standbyCueId');
+  const standbyCue = useTransportCue('standbyCueId');
+  const nextFollower = useNextFollower();
   const isAtEnd = useTransport(transport => transport.isAtEnd);
-  const emptyText = isAtEnd ? 'No more cues' : 'No cue';
+  const emptyText = useTransport(describeEmptyStandby);
+  const cue = standbyCue ?? nextFollower;
   const name = cue ? cue.name : emptyText;
   const nameWidth = (fontSizes.width - 2 * spacing.xl) * (cue?.notes ? 0.6 : 1);
   return (
     <View
       testID="standby"
-      style={[layoutStyles.row, styles.card, cue && styles.readyCard]}>
+      style={[layoutStyles.row, styles.card, standbyCue && styles.readyCard]}>
       <View style={layoutStyles.fill}>
         <AppText
           variant="section"
-          tone={cue ? 'standby' : 'muted'}
+          tone={standbyCue ? 'standby' : 'muted'}
           style={styles.caption}>
-          Standby{cue && ` · Cue ${cue.number}`}
+          {cue && !standbyCue ? 'Next, without a GO' : 'Standby'}
+          {cue && ` · Cue ${cue.number}`}
         </AppText>
         <AppText
           variant="display"

@@ -49,6 +49,7 @@ export function ReorderStrip({
   onDrop,
 }: ReorderStripProps) {
   const {offset, scrollBy, getVisibleHeight} = scroller;
+  const startY = useSharedValue(0);
   const fingerY = useSharedValue(0);
   const draggedIndex = useSharedValue(0);
   const [draggedLabel, setDraggedLabel] = useState<string | null>(null);
@@ -70,6 +71,7 @@ export function ReorderStrip({
         .minDistance(2)
         .onBegin(({y}) => {
           draggedIndex.set(Math.floor((y + offset.get()) / sizes.rowPitch));
+          startY.set(y);
           fingerY.set(y);
         })
         .onStart(() => scheduleOnRN(startDrag, draggedIndex.get()))
@@ -79,7 +81,7 @@ export function ReorderStrip({
           const gapIndex = getGapIndex(y + offset.get(), rowCount);
           scheduleOnRN(endDrag, rowIndex, isSuccessful ? gapIndex : rowIndex);
         }),
-    [draggedIndex, endDrag, fingerY, offset, rowCount, startDrag],
+    [draggedIndex, endDrag, fingerY, offset, rowCount, startDrag, startY],
   );
 
   useEffect(() => {
@@ -87,11 +89,13 @@ export function ReorderStrip({
       return;
     }
     let frameId = requestAnimationFrame(function scrollAtEdges() {
-      scrollBy(getEdgeScrollStep(fingerY.get(), getVisibleHeight()));
+      scrollBy(
+        getEdgeScrollStep(startY.get(), fingerY.get(), getVisibleHeight()),
+      );
       frameId = requestAnimationFrame(scrollAtEdges);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [draggedLabel, fingerY, getVisibleHeight, scrollBy]);
+  }, [draggedLabel, fingerY, getVisibleHeight, scrollBy, startY]);
 
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{translateY: fingerY.get() - sizes.control / 2}],

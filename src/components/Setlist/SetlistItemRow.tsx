@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {PickerRow} from '@/components/RowList/PickerRow';
-import {useDispatch, useTransport} from '@/hooks/useApp';
+import {useDispatch, useEditorStore, useTransport} from '@/hooks/useApp';
 import {useOpenShow} from '@/hooks/useOpenShow';
 import {isTransportActive} from '@/store/playbackStore';
 import type {Id, SetlistItem} from '@/types';
@@ -21,6 +21,7 @@ export function SetlistItemRow({
   children,
 }: SetlistItemRowProps) {
   const dispatch = useDispatch();
+  const showSequence = useEditorStore(state => state.showSequence);
   const {sequences, cuesBySequenceId} = useOpenShow();
   const status = useTransport(transport => {
     if (transport.setlistItemId !== item.id) {
@@ -42,6 +43,7 @@ export function SetlistItemRow({
       status={status}
       onPress={() => {
         dispatch({type: 'jump-to-item', setlistId, itemId: item.id});
+        showSequence(item.sequenceId);
         onJump();
       }}>
       {children}

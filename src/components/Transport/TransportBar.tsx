@@ -13,6 +13,7 @@ import {
   type GlyphName,
   type TransportSize,
 } from '@/theme';
+import {formatElapsed} from '@/utils/timeText';
 import {GoButton} from './GoButton';
 import {StandbyReadout} from './StandbyReadout';
 import {TimeReadouts} from './TimeReadouts';
@@ -39,6 +40,20 @@ const BUTTON_FACES: Record<ButtonCommand, {label: string; icon: GlyphName}> = {
   play: {label: 'Play', icon: 'play'},
   pause: {label: 'Pause', icon: 'pause'},
 };
+
+/** Display mode draws no playhead, so Play says where it will start. */
+function PlayPosition() {
+  const positionMs = useTransport(transport => transport.playhead.valueMs);
+  const isAtEnd = useTransport(transport => transport.isAtEnd);
+  return (
+    positionMs > 0 &&
+    !isAtEnd && (
+      <AppText variant="detail" tone="muted">
+        from {formatElapsed(positionMs)}
+      </AppText>
+    )
+  );
+}
 
 function TransportButton({command, size, isNarrow}: TransportButtonProps) {
   const dispatch = useDispatch();
@@ -70,6 +85,7 @@ function TransportButton({command, size, isNarrow}: TransportButtonProps) {
           {label}
         </AppText>
       )}
+      {command === 'play' && isLarge && <PlayPosition />}
     </TouchDownTarget>
   );
 }

@@ -75,11 +75,8 @@ export function useCueListScroller(rows: readonly Cue[], bottomInset: number) {
     const head = cues[chainByRowIndex[cues.indexOf(cue)].headIndex];
     const foldedHeadIds = new Set(editorStore.getState().foldedHeadIds);
     foldedHeadIds.delete(head.id);
-    editorStore.setState({
-      foldedHeadIds,
-      searchQuery: '',
-      isProblemFilterOn: false,
-    });
+    editorStore.setState({foldedHeadIds});
+    editorStore.getState().clearFilters();
   }
 
   useRevealedCue(`${bottomInset}/${rows.length}`, cue => {

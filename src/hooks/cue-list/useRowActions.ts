@@ -18,12 +18,33 @@ export interface RowActions {
 }
 
 /** One object of constant identity for all rows, so that a row needs no hooks for it. */
-export function useRowActions(rows: readonly Cue[]): RowActions {
+export function useRowActions(
+  rows: readonly Cue[],
+  isFiltered: boolean,
+): RowActions {
   const {stores} = useApp();
   const dispatch = useDispatch();
   const {sequence, cues} = useSequence();
   const {applyEdit} = useEdits();
   const {openFollowMenu} = useSelectionActions();
+
+  /** A folded row stands for its whole chain. */
+  function getRowCues(rowIndex: number): readonly Cue[] {
+    const {rowIndexByCueId} = getChainIndex(cues);
+    return isFiltered
+      ? [rows[rowIndex]]
+      : cues.slice(
+          rowIndexByCueId.get(rows[rowIndex].id),
+          rowIndexByCueId.get(rows[rowIndex + 1]?.id),
+        );
+  }
+
+  function pressRow(cue: Cue): void {
+    const cueIds = getRowCues(rows.findIndex(row => row.id === cue.id)).map(
+      ({id}) => id,
+    );
+    stores.editor.getState().pressCues(cueIds);
+  }
 
   function pressCell(cue: Cue, column: CueColumn | 'follow'): void {
     const editor = stores.editor.getState();
@@ -33,7 +54,7 @@ export function useRowActions(rows: readonly Cue[]): RowActions {
       !editor.isMultiSelecting && !stores.document.getState().isLocked;
     // The first tap on a name selects the cue, and the second edits the name.
     if (!canEdit || (column === 'name' && !isInspected)) {
-      editor.pressCue(cue.id);
+      pressRow(cue);
     } else if (column === 'follow') {
       openFollowMenu([cue]);
     } else {
@@ -52,24 +73,16 @@ export function useRowActions(rows: readonly Cue[]): RowActions {
     } else if (part !== 'number') {
       pressCell(cue, part);
     } else if (editor.isMultiSelecting) {
-      editor.pressCue(cue.id);
+      pressRow(cue);
     } else {
       dispatch({type: 'set-standby', cueId: cue.id});
     }
   });
 
-  const extendSelection = useStableCallback((cue: Cue) =>
-    stores.editor.getState().extendSelection(cue.id, rows),
-  );
-
-  /** A folded row stands for its whole chain. */
-  function getRowCues(rowIndex: number): Cue[] {
-    const {rowIndexByCueId} = getChainIndex(cues);
-    return cues.slice(
-      rowIndexByCueId.get(rows[rowIndex].id),
-      rowIndexByCueId.get(rows[rowIndex + 1]?.id),
-    );
-  }
+  const extendSelection = useStableCallback((cue: Cue) => {
+    const rowCues = getRowCues(rows.findIndex(row => row.id === cue.id));
+    stores.editor.getState().extendSelection(rowCues, isFiltered ? rows : cues);
+  });
 
   const dropRow = useStableCallback((rowIndex: number, gapIndex: number) => {
     const previousCue = gapIndex > 0 ? getRowCues(gapIndex - 1).at(-1) : null;

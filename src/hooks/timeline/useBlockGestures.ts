@@ -144,7 +144,7 @@ export function useBlockGestures(
     const editor = stores.editor.getState();
     const hit = findBlockAt(layout, point);
     if (hit) {
-      editor.pressCue(hit.cue.id);
+      editor.pressCues([hit.cue.id]);
     } else if (!editor.isMultiSelecting) {
       editor.clearSelection();
     }

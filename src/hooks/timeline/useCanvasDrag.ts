@@ -22,9 +22,11 @@ export interface CanvasDragOptions {
   onDragEnd(drag: CanvasDrag | null): void;
 }
 
-/** Where the drag began, and where the finger is now in view coordinates. */
+/** `origin` is in content coordinates, and the rest in view coordinates. */
 interface DragTouch {
   origin: CanvasPoint;
+  startX: number;
+  startY: number;
   x: number;
   y: number;
 }
@@ -54,8 +56,10 @@ export function useCanvasDrag(options: CanvasDragOptions) {
     const current = touch.get();
     if (current) {
       scrollBy(
-        getEdgeScrollStep(current.x, width),
-        canScrollVertically ? getEdgeScrollStep(current.y, visibleHeight) : 0,
+        getEdgeScrollStep(current.startX, current.x, width),
+        canScrollVertically
+          ? getEdgeScrollStep(current.startY, current.y, visibleHeight)
+          : 0,
       );
     }
   }, false);

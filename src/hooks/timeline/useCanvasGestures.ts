@@ -60,7 +60,7 @@ export function useCanvasGestures(options: CanvasGestureOptions) {
       'worklet';
       const {x, y} = origin.get();
       if (!touch.get()) {
-        touch.set({origin: toPoint(x, y), x, y});
+        touch.set({origin: toPoint(x, y), startX: x, startY: y, x, y});
         scheduleOnRN(notifyStart);
       }
     }
