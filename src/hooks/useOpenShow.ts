@@ -1,5 +1,5 @@
 import {createContext} from 'react';
-import {getChainIndex} from '@/document/chains';
+import {findRowIndex} from '@/document/chains';
 import type {Cue, Id, ShowDocument} from '@/types';
 import {useDocumentStore, useRequiredContext} from './useApp';
 
@@ -32,10 +32,7 @@ export function findShowCue(
   cueId: Id | null,
 ): Cue | null {
   const cues = sequenceId && show?.cuesBySequenceId[sequenceId];
-  if (!cues || !cueId) {
-    return null;
-  }
-  return cues[getChainIndex(cues).rowIndexByCueId.get(cueId) ?? -1] ?? null;
+  return (cues && cues[findRowIndex(cues, cueId) ?? -1]) || null;
 }
 
 export function useCue(sequenceId: Id | null, cueId: Id | null): Cue | null {

@@ -1,20 +1,25 @@
 import {useEffect, useRef} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import {getChainIndex, getCueEndMs} from '@/document/chains';
-import {moveCues, resizeCue, type LinkResolution} from '@/document/edits';
+import {getCueEndMs} from '@/document/chains';
 import {useApp} from '@/hooks/useApp';
+import {useEditorReader} from '@/hooks/useEditorReader';
 import {useEdits} from '@/hooks/useEdits';
 import {useLinkedCueEdit} from '@/hooks/useLinkedCueEdit';
 import {reportFailure} from '@/hooks/notices';
 import {useSequence} from '@/hooks/useOpenShow';
-import type {Cue, Edit, Id} from '@/types';
+import type {Cue, Id} from '@/types';
 import type {
   BlockHit,
   CanvasDrag,
   CanvasPoint,
   TimelineLayout,
 } from '@/types/timeline';
-import {readAnchor} from '@/utils/clock';
+import {
+  createDragEdit,
+  findChangedCues,
+  listDraggedEdges,
+  type BlockDrag,
+} from './blockDragEdit';
 import {findBlockAt} from './geometry/hitTest';
 import {findLaneAt} from './geometry/laneLayout';
 import {listSnapTargets, snapDelta} from './geometry/snapping';
@@ -30,97 +35,65 @@ export interface DraggedBlock {
   height: number;
 }
 
-function listDraggedEdges({cue, part}: BlockHit): number[] {
-  if (part === 'body') {
-    return [cue.startMs, getCueEndMs(cue)];
-  }
-  return [part === 'start' ? cue.startMs : getCueEndMs(cue)];
-}
-
 /** Selects, moves and resizes blocks. One drag is one edit. */
 export function useBlockGestures(
   viewport: TimeViewport,
   layout: TimelineLayout,
 ) {
-  const {stores, clock} = useApp();
-  const {sequence} = useSequence();
-  const sequenceId = sequence.id;
+  const {stores} = useApp();
+  const {sequence, cues} = useSequence();
+  const {getPlayheadMs} = useEditorReader();
   const {applyEdit} = useEdits();
   const editLinkedCue = useLinkedCueEdit();
   const hitRef = useRef<BlockHit | null>(null);
   const snapTargetsRef = useRef<Float64Array | null>(null);
   const draggedBlock = useSharedValue<DraggedBlock | null>(null);
 
-  function listChangedCues(edit: Edit): Map<Id, Cue> {
-    const {workspace, previewEdit} = stores.document.getState();
-    const preview = previewEdit(edit);
-    const before = workspace.openShow?.cuesBySequenceId[sequenceId];
-    const after =
-      preview.ok &&
-      preview.value.workspace.openShow?.cuesBySequenceId[sequenceId];
-    if (!before || !after) {
-      return new Map();
-    }
-    const {rowIndexByCueId} = getChainIndex(before);
-    const changedCues = after.filter(
-      (cue, rowIndex) =>
-        cue !== before[rowIndex] &&
-        cue !== before[rowIndexByCueId.get(cue.id) ?? -1],
-    );
-    return new Map(changedCues.map(cue => [cue.id, cue]));
-  }
-
-  function createEdit(
-    hit: BlockHit,
-    deltaMs: number,
-    y: number,
-    linkResolution?: LinkResolution,
-  ): Edit {
-    const {cue, part} = hit;
-    if (part !== 'body') {
-      const timeMs = Math.max(0, listDraggedEdges(hit)[0] + deltaMs);
-      return resizeCue({
-        sequenceId,
-        cueId: cue.id,
-        edge: part,
-        timeMs,
-        linkResolution,
-      });
-    }
-    const track = findLaneAt(layout, y)?.track;
-    const canChangeTrack =
-      track?.kind === cue.kind &&
-      track.id !== cue.trackId &&
-      cue.kind !== 'curve';
-    return moveCues({
-      sequenceId,
-      cueIds: [...stores.editor.getState().selectedCueIds],
-      deltaMs,
-      trackId: canChangeTrack ? track.id : undefined,
-    });
-  }
-
-  function getSnappedDelta(hit: BlockHit, {deltaMs, pxPerMs}: CanvasDrag) {
-    const targetsMs = snapTargetsRef.current;
-    const edgesMs = listDraggedEdges(hit);
-    return targetsMs
-      ? snapDelta({edgesMs, deltaMs, targetsMs, tempo: sequence.tempo, pxPerMs})
-      : Math.round(deltaMs);
+  function previewDrag(blockDrag: BlockDrag): Map<Id, Cue> {
+    const edit = createDragEdit(blockDrag, 'detach');
+    const preview = stores.document.getState().previewEdit(edit);
+    const show = preview.ok ? preview.value.workspace.openShow : null;
+    return findChangedCues(cues, show?.cuesBySequenceId[sequence.id] ?? cues);
   }
 
   /** A trial drag finds the cues that move along, which are not snap targets. */
-  function collectSnapTargets(hit: BlockHit): Float64Array {
-    const movedCues = listChangedCues(
-      createEdit(hit, 1, hit.lane.top, 'detach'),
+  function collectSnapTargets(blockDrag: BlockDrag): Float64Array {
+    const movedCues = previewDrag({...blockDrag, deltaMs: 1});
+    const stationaryCues = cues.filter(
+      cue =>
+        cue.id !== blockDrag.hit.cue.id &&
+        (movedCues.get(cue.id) ?? cue).startMs === cue.startMs,
     );
-    const stationaryCues = layout.lanes
-      .flatMap(lane => lane.cues)
-      .filter(cue => {
-        const movedCue = movedCues.get(cue.id) ?? cue;
-        return cue.id !== hit.cue.id && movedCue.startMs === cue.startMs;
+    return listSnapTargets(stationaryCues, getPlayheadMs());
+  }
+
+  /** Runs on the first movement, so that a hold alone changes no selection. */
+  function selectDraggedCue({cue}: BlockHit): void {
+    const {selectedCueIds, isMultiSelecting, selectCues} =
+      stores.editor.getState();
+    if (!selectedCueIds.has(cue.id)) {
+      selectCues([cue.id, ...(isMultiSelecting ? selectedCueIds : [])]);
+    }
+  }
+
+  function toBlockDrag(hit: BlockHit, {deltaMs, y, pxPerMs}: CanvasDrag) {
+    const blockDrag: BlockDrag = {
+      hit,
+      selectedCueIds: stores.editor.getState().selectedCueIds,
+      deltaMs: Math.round(deltaMs),
+      track: findLaneAt(layout, y)?.track,
+    };
+    if (stores.preferences.getState().isSnapEnabled) {
+      snapTargetsRef.current ??= collectSnapTargets(blockDrag);
+      blockDrag.deltaMs = snapDelta({
+        edgesMs: listDraggedEdges(hit),
+        targetsMs: snapTargetsRef.current,
+        tempo: sequence.tempo,
+        deltaMs,
+        pxPerMs,
       });
-    const {playhead} = stores.playback.getState().transport;
-    return listSnapTargets(stationaryCues, readAnchor(playhead, clock.now()));
+    }
+    return blockDrag;
   }
 
   function onTouchDown(point: CanvasPoint): DragPolicy {
@@ -160,44 +133,26 @@ export function useBlockGestures(
     }
   }
 
-  /** Runs on the first movement, so that a hold alone changes no selection. */
-  function prepareDrag(hit: BlockHit): void {
-    const {selectedCueIds, isMultiSelecting} = stores.editor.getState();
-    if (!selectedCueIds.has(hit.cue.id)) {
-      const keptIds = isMultiSelecting ? selectedCueIds : [];
-      stores.editor.getState().selectCues([hit.cue.id, ...keptIds]);
-    }
-    if (stores.preferences.getState().isSnapEnabled) {
-      snapTargetsRef.current ??= collectSnapTargets(hit);
-    }
-  }
-
   function onDragMove(drag: CanvasDrag): void {
     const hit = hitRef.current;
     if (hit && (drag.deltaMs !== 0 || drag.deltaY !== 0)) {
-      prepareDrag(hit);
-      const edit = createEdit(
-        hit,
-        getSnappedDelta(hit, drag),
-        drag.y,
-        'detach',
-      );
-      stores.editor.setState({previewCuesById: listChangedCues(edit)});
+      selectDraggedCue(hit);
+      stores.editor.setState({
+        previewCuesById: previewDrag(toBlockDrag(hit, drag)),
+      });
     }
   }
 
   function onDragEnd(drag: CanvasDrag | null): void {
     const hit = hitRef.current;
     if (hit && drag) {
-      prepareDrag(hit);
-      const deltaMs = getSnappedDelta(hit, drag);
+      selectDraggedCue(hit);
+      const blockDrag = toBlockDrag(hit, drag);
       if (hit.part === 'body') {
-        applyEdit(createEdit(hit, deltaMs, drag.y));
+        applyEdit(createDragEdit(blockDrag));
       } else {
         reportFailure(
-          editLinkedCue(hit.cue, link =>
-            createEdit(hit, deltaMs, drag.y, link),
-          ),
+          editLinkedCue(hit.cue, link => createDragEdit(blockDrag, link)),
         );
       }
     }
