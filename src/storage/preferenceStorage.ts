@@ -31,7 +31,7 @@ const positionSchema = z.object({
 
 const viewportSchema = z.object({
   startMs: z.number(),
-  pxPerMs: z.number().positive(),
+  spanMs: z.number().positive(),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -6,7 +6,7 @@ import {useApp} from '@/hooks/useApp';
 import {useCueEdits} from '@/hooks/useCueEdits';
 import {useDraftText} from '@/hooks/useDraftText';
 import type {CueColumn} from '@/store/editorStore';
-import {colors, layoutStyles, spacing} from '@/theme';
+import {layoutStyles, spacing} from '@/theme';
 import type {Cue} from '@/types';
 import {parseTimeText} from '@/utils/parseText';
 import {COLUMN_LABELS, formatCell} from './columns';
@@ -62,5 +62,5 @@ export function CellEditor({cue, column}: CellEditorProps) {
 
 const styles = StyleSheet.create({
   editor: {paddingRight: spacing.sm},
-  input: {width: 120, borderColor: colors.text},
+  input: {width: 120},
 });

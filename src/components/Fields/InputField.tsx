@@ -1,4 +1,4 @@
-import {useContext, useRef} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -14,6 +14,7 @@ export type InputFieldProps = Omit<FieldFrameProps, 'children'> &
 
 export function AppTextInput({style, onBlur, ...inputProps}: TextInputProps) {
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
   const setFocusedInput = useContext(FocusedInputContext);
   return (
     <TextInput
@@ -26,8 +27,15 @@ export function AppTextInput({style, onBlur, ...inputProps}: TextInputProps) {
       returnKeyType="done"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
-      style={[textStyles.input, layoutStyles.fieldBox, styles.input, style]}
+      style={[
+        textStyles.input,
+        layoutStyles.fieldBox,
+        styles.input,
+        isFocused && styles.focused,
+        style,
+      ]}
       onFocus={() => {
+        setFocused(true);
         setFocusedInput(inputRef.current);
         // iOS applies selectTextOnFocus only when focus() is called.
         if (Platform.OS === 'ios' && inputProps.selectTextOnFocus !== false) {
@@ -35,6 +43,7 @@ export function AppTextInput({style, onBlur, ...inputProps}: TextInputProps) {
         }
       }}
       onBlur={event => {
+        setFocused(false);
         setFocusedInput(null);
         onBlur?.(event);
       }}
@@ -68,5 +77,6 @@ export function InputField({
 
 const styles = StyleSheet.create({
   input: {minWidth: 0, paddingVertical: 0, color: colors.text},
+  focused: {borderColor: colors.text},
   invalid: {borderColor: colors.failed},
 });

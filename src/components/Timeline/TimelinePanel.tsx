@@ -1,6 +1,7 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {EmptyPanel} from '@/components/EmptyPanel';
 import {layoutTimeline} from '@/hooks/timeline/geometry/laneLayout';
 import {
   listChainSpans,
@@ -91,6 +92,15 @@ function TimelineCanvas({
                   draggedBlock={draggedBlock}
                 />
               </VerticalScrollLayer>
+              {layout.bands.length === 0 && (
+                <View style={styles.emptyHint}>
+                  <EmptyPanel
+                    icon="align-left"
+                    title="An empty timeline"
+                    help="Tap + to add a cue at the playhead."
+                  />
+                </View>
+              )}
             </View>
           </GestureDetector>
           <Playhead viewport={viewport} />
@@ -128,6 +138,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  emptyHint: {flex: 1, pointerEvents: 'none'},
   separator: {
     position: 'absolute',
     left: 0,

@@ -33,25 +33,35 @@ export function fitViewport(
 ): StoredViewport {
   const spanMs = Math.max(MIN_FITTED_SPAN_MS, endMs - startMs);
   const pxPerMs = Math.max(1, width - START_MARGIN_PX - END_MARGIN_PX) / spanMs;
-  return {startMs: startMs - START_MARGIN_PX / pxPerMs, pxPerMs};
+  return {
+    startMs: startMs - START_MARGIN_PX / pxPerMs,
+    spanMs: width / pxPerMs,
+  };
 }
 
 /** Scroll and zoom of a time canvas, held in shared values. */
 export function useTimeViewport(options: TimeViewportOptions) {
   const {width, visibleHeight, contentHeight} = options;
   const endMs = Math.max(options.contentEndMs, DEFAULT_SPAN_MS);
-  const [initial] = useState(options.getInitialViewport);
+  const [initial] = useState(() => {
+    const {startMs, spanMs} = options.getInitialViewport();
+    const pxPerMs = width / spanMs;
+    return {
+      startMs: startMs < 0 ? -START_MARGIN_PX / pxPerMs : startMs,
+      pxPerMs,
+    };
+  });
   const startMs = useSharedValue(initial.startMs);
   const pxPerMs = useSharedValue(initial.pxPerMs);
   const scrollY = useSharedValue(0);
   const isTouched = useSharedValue(false);
   const isPinching = useSharedValue(false);
   const notifySettled = useStableCallback(() =>
-    options.onSettle?.({startMs: startMs.get(), pxPerMs: pxPerMs.get()}),
+    options.onSettle?.({startMs: startMs.get(), spanMs: width / pxPerMs.get()}),
   );
 
   const viewport = useMemo(() => {
-    const minPxPerMs = fitViewport(0, endMs, width).pxPerMs / 2;
+    const minPxPerMs = width / (2 * endMs);
     const maxScrollY = Math.max(0, contentHeight - visibleHeight);
 
     function getStartRange(scale: number): [number, number] {
@@ -116,7 +126,7 @@ export function useTimeViewport(options: TimeViewportOptions) {
         const fitted = fitViewport(spanStartMs, spanEndMs, width);
         scheduleOnUI(() => {
           'worklet';
-          scrollToTime(fitted.startMs, 0, fitted.pxPerMs);
+          scrollToTime(fitted.startMs, 0, width / fitted.spanMs);
           scheduleOnRN(notifySettled);
         });
       },

@@ -13,7 +13,7 @@ const CLOCK_STEPS_MS = [1000, 60_000, 3_600_000].flatMap(unitMs =>
   [1, 2, 5, 10, 30].map(count => count * unitMs),
 );
 const BAR_COUNTS = range(14).map(exponent => 2 ** exponent);
-const MIN_LABEL_SPACING_PX = 72;
+const MIN_LABEL_SPACING_PX = 64;
 const MIN_SNAP_SPACING_PX = 5;
 /** A second or a beat is subdivided only when a finger can tell the parts apart. */
 const MIN_SUBDIVISION_SPACING_PX = 20;
