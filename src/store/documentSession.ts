@@ -14,7 +14,7 @@ const SAVE_RETRY_DELAY_MS = 2000;
 const COMPACTION_DELAY_MS = 5000;
 
 const SAVE_ERROR_MESSAGE =
-  'Not saved. The tablet’s storage may be full. Free some space and keep Limecue open: it will keep trying.';
+  'The tablet’s storage may be full. Free some space and keep Limecue open: it will keep trying.';
 const NEWER_FORMAT_MESSAGE =
   'Your shows were saved by a newer version of Limecue. They are unchanged. Update the app to open them.';
 const RECOVERY_NOTICES: Record<DamageLevel, string> = {

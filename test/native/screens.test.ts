@@ -117,3 +117,15 @@ test('the transport bar of a running show rises above the keyboard', async () =>
   const {style} = screen.getByLabelText('Transport').props;
   expect(StyleSheet.flatten(style).bottom).toBe(KEYBOARD_HEIGHT);
 });
+
+test('a failed save is shown until a retry succeeds', async () => {
+  const {rig} = await renderOpenShow();
+  rig.keyValueStores.setDiskFull(true);
+  await pressButton('Add cue');
+  await pressButton('Audio fade');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+
+  rig.keyValueStores.setDiskFull(false);
+  await pressButton('Try again');
+  expect(screen.queryByText('Not saved')).toBeNull();
+});

@@ -184,7 +184,7 @@ describe('full disk', () => {
 
   test('a failed save is shown, and the edit stays in memory', () => {
     const app = launchWithUnsavedEdits();
-    expect(app.getState().saveError).toMatch('Not saved');
+    expect(app.getState().saveError).toMatch('storage may be full');
     expect(getOpenShowName(app)).toBe('Edit 2');
   });
 
