@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {getChainIndex} from '@/document/chains';
+import {findChain} from '@/document/chains';
 import {useApp, useEditorStore, useTransport} from '@/hooks/useApp';
 import {useSequence} from '@/hooks/useOpenShow';
 import {useRevealedCue} from '@/hooks/useRevealedCue';
@@ -19,7 +19,7 @@ export function useCueListScroller(rows: readonly Cue[], bottomInset: number) {
   const handledRequestRef = useRef(revealRequest);
   const hasLayoutRef = useRef(false);
 
-  const findRowIndex = (cueId: Id | null | undefined) =>
+  const findListedIndex = (cueId: Id | null | undefined) =>
     rows.findIndex(cue => cue.id === cueId);
   const standbyIndex = useMemo(
     () => rows.findIndex(cue => cue.id === standbyCueId),
@@ -31,7 +31,7 @@ export function useCueListScroller(rows: readonly Cue[], bottomInset: number) {
     onScroll: () => updateStandbyVisibility(),
     onResize() {
       // The keyboard shrinks the list while a cell is being edited.
-      const selectedIndex = findRowIndex(revealRequest?.cueId);
+      const selectedIndex = findListedIndex(revealRequest?.cueId);
       if (selectedIndex >= 0) {
         scroller.revealRow(selectedIndex);
       } else if (!hasLayoutRef.current) {
@@ -71,8 +71,7 @@ export function useCueListScroller(rows: readonly Cue[], bottomInset: number) {
   useEffect(followStandby, [followStandby, standbyCueId]);
 
   function unhideCue(cue: Cue): void {
-    const {chainByRowIndex} = getChainIndex(cues);
-    const head = cues[chainByRowIndex[cues.indexOf(cue)].headIndex];
+    const head = cues[findChain(cues, cue.id)?.headIndex ?? 0];
     const foldedHeadIds = new Set(editorStore.getState().foldedHeadIds);
     foldedHeadIds.delete(head.id);
     editorStore.setState({foldedHeadIds});
@@ -80,7 +79,7 @@ export function useCueListScroller(rows: readonly Cue[], bottomInset: number) {
   }
 
   useRevealedCue(`${bottomInset}/${rows.length}`, cue => {
-    const rowIndex = findRowIndex(cue.id);
+    const rowIndex = findListedIndex(cue.id);
     if (rowIndex >= 0 && hasLayoutRef.current) {
       scroller.revealRow(rowIndex);
     } else if (rowIndex < 0 && handledRequestRef.current !== revealRequest) {
