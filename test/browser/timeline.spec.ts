@@ -137,6 +137,7 @@ test('a pinch zooms about the fingers', async ({app, touch}) => {
 test('zoom is remembered after a restart', async ({page, app}) => {
   const pxPerSecond = await getPxPerSecond(app);
   await app.tapButtons('Zoom in');
+  await expect.poll(() => getPxPerSecond(app)).toBeCloseTo(2 * pxPerSecond, 0);
   await page.reload();
   await expect.poll(() => getPxPerSecond(app)).toBeCloseTo(2 * pxPerSecond, 0);
 });
