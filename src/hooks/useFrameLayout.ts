@@ -53,7 +53,6 @@ export function useFrameLayout(kind: FrameKind) {
     isRail,
     sidebarWidth,
     gutter,
-    isKeyboardOpen: keyboardOverlap > 0,
     transportSize,
     transportBottom: insets.bottom + transportOffset,
     contentBounds: {

@@ -111,7 +111,7 @@ export function DropOutlines({viewport, lanes, tiles}: DropOutlinesProps) {
             style={[styles.outlines, {top}]}>
             <Path
               d={dropHiddenCues(cuesByLaneKey[key], span.pxPerMs)
-                .map(cue => traceBlock(cue, span, {top: 0, height}))
+                .map(cue => traceBlock(cue, span, height))
                 .join('')}
               fill="none"
               stroke={colors.text}

@@ -102,11 +102,10 @@ function BlockLabels({cues, nextCue, startMs, endMs, pxPerMs}: LaneTileProps) {
 function LaneTileView(props: LaneTileProps) {
   const {track, top, height, cues, nextCue, curvePoints, ...tile} = props;
   const {getWaveform} = useApp().stores.sounds.getState();
-  const bounds = {top: 0, height};
   const color = kindColors[track.kind];
   const traceBlocks = (subset: readonly Cue[]) =>
     dropHiddenCues(subset, tile.pxPerMs)
-      .map(cue => traceBlock(cue, tile, bounds))
+      .map(cue => traceBlock(cue, tile, height))
       .join('');
 
   const drawnCues = dropHiddenCues(cues, tile.pxPerMs);
@@ -123,7 +122,7 @@ function LaneTileView(props: LaneTileProps) {
   );
   const preWaitPath = drawnCues
     .concat(nextCue ?? [])
-    .map(cue => tracePreWait(cue, tile, bounds))
+    .map(cue => tracePreWait(cue, tile, height))
     .join('');
 
   return (

@@ -2,12 +2,6 @@ import {getCueEndMs} from '@/document/chains';
 import type {CueTiming} from '@/types';
 import type {TimeTile} from '@/types/timeline';
 
-/** The vertical extent of a lane, in the coordinates of the SVG being drawn. */
-interface LaneBounds {
-  top: number;
-  height: number;
-}
-
 export const BLOCK_INSET_PX = 6;
 export const DIAMOND_RADIUS_PX = 11;
 const CORNER_RADIUS_PX = 8;
@@ -21,30 +15,34 @@ export function getTileX(tile: TimeTile, timeMs: number): number {
   return Math.min(Math.max(x, -CLIP_MARGIN_PX), tileWidth + CLIP_MARGIN_PX);
 }
 
-export function traceBlock(cue: CueTiming, tile: TimeTile, lane: LaneBounds) {
+export function traceBlock(cue: CueTiming, tile: TimeTile, laneHeight: number) {
   const left = getTileX(tile, cue.startMs);
   if (cue.durationMs === 0) {
     const r = DIAMOND_RADIUS_PX;
-    const centerY = lane.top + lane.height / 2;
+    const centerY = laneHeight / 2;
     return `M${left - r} ${centerY}l${r} ${-r} ${r} ${r} ${-r} ${r}z`;
   }
   const right = getTileX(tile, getCueEndMs(cue));
   const width = Math.max(MIN_BLOCK_WIDTH_PX, right - left);
   const r = Math.min(CORNER_RADIUS_PX, Math.floor(width / 2));
   const innerWidth = width - 2 * r;
-  const innerHeight = lane.height - 2 * (BLOCK_INSET_PX + r);
+  const innerHeight = laneHeight - 2 * (BLOCK_INSET_PX + r);
   return (
-    `M${left + r} ${lane.top + BLOCK_INSET_PX}h${innerWidth}q${r} 0 ${r} ${r}` +
+    `M${left + r} ${BLOCK_INSET_PX}h${innerWidth}q${r} 0 ${r} ${r}` +
     `v${innerHeight}q0 ${r} ${-r} ${r}h${-innerWidth}q${-r} 0 ${-r} ${-r}` +
     `v${-innerHeight}q0 ${-r} ${r} ${-r}z`
   );
 }
 
 /** The lead-in from the start of the pre-wait to the block. */
-export function tracePreWait(cue: CueTiming, tile: TimeTile, lane: LaneBounds) {
+export function tracePreWait(
+  cue: CueTiming,
+  tile: TimeTile,
+  laneHeight: number,
+) {
   const left = getTileX(tile, cue.startMs - cue.preWaitMs);
   const right = getTileX(tile, cue.startMs);
-  const y = lane.top + lane.height - BLOCK_INSET_PX / 2;
+  const y = laneHeight - BLOCK_INSET_PX / 2;
   return right - left < MIN_BLOCK_WIDTH_PX ? '' : `M${right} ${y}H${left}`;
 }
 
